@@ -1,0 +1,8 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{packages/{shared,server},dev}/**/__tests__/*.test.js'],
+    testTimeout: 20_000,
+  },
+});
