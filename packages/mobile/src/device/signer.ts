@@ -1,0 +1,6 @@
+// Cryptography.
+
+export interface Signer {
+  hmacSha256: (key: Uint8Array, message: Uint8Array) => Uint8Array;
+  randomUuid: () => string;
+}
