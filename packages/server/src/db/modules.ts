@@ -1,0 +1,62 @@
+// The modules table.
+
+import type { Db } from './database';
+
+export interface NewModule {
+  deviceId: string;
+  vin: string;
+  bindingCodeHash: string;
+  deviceTokenHash: string;
+  btMac: string;
+  btKeyCipher: string;
+  model: string;
+}
+
+export interface Module extends NewModule {
+  keyEpoch: number;
+  settingsVersion: number;
+  appliedSettingsVersion: number;
+}
+
+export function insertModule(db: Db, module: NewModule): void {
+  db.run(
+    `INSERT INTO modules (deviceId, vin, bindingCodeHash, deviceTokenHash,
+                          btMac, btKeyCipher, model)
+     VALUES (:deviceId, :vin, :bindingCodeHash, :deviceTokenHash,
+             :btMac, :btKeyCipher, :model)`,
+    module
+  );
+}
+
+export function findModule(db: Db, deviceId: string): Module | undefined {
+  return db.get('SELECT * FROM modules WHERE deviceId = ?', deviceId);
+}
+
+export function findModuleByVin(db: Db, vin: string): Module | undefined {
+  return db.get('SELECT * FROM modules WHERE vin = ?', vin);
+}
+
+export function findDeviceIdByToken(
+  db: Db,
+  tokenHash: string
+): string | undefined {
+  return db.get<{ deviceId: string }>(
+    'SELECT deviceId FROM modules WHERE deviceTokenHash = ?',
+    tokenHash
+  )?.deviceId;
+}
+
+/** An acknowledgement of anything but the current settings counts for nothing. */
+export function markSettingsApplied(
+  db: Db,
+  deviceId: string,
+  version: number
+): void {
+  db.run(
+    `UPDATE modules SET appliedSettingsVersion = settingsVersion
+     WHERE deviceId = ? AND settingsVersion = ?
+       AND appliedSettingsVersion < settingsVersion`,
+    deviceId,
+    version
+  );
+}

@@ -1,0 +1,47 @@
+// The vehicles table.
+
+import type { AlarmSensitivity } from '@kickstand/shared';
+import type { Db, Stored } from './database';
+
+export interface BoundVehicle {
+  id: string;
+  deviceId: string;
+  nickname: string;
+  lostMode: boolean;
+  alarmSensitivity: AlarmSensitivity;
+  createdAt: number;
+}
+
+type VehicleRow = Stored<BoundVehicle>;
+
+const fromRow = (row: VehicleRow): BoundVehicle => ({
+  ...row,
+  lostMode: row.lostMode === 1,
+});
+
+export function insertVehicle(
+  db: Db,
+  vehicle: Pick<BoundVehicle, 'id' | 'deviceId' | 'nickname' | 'createdAt'>
+): void {
+  db.run(
+    `INSERT INTO vehicles (id, deviceId, nickname, createdAt)
+     VALUES (:id, :deviceId, :nickname, :createdAt)`,
+    vehicle
+  );
+}
+
+export function findVehicle(db: Db, id: string): BoundVehicle | undefined {
+  const row = db.get<VehicleRow>('SELECT * FROM vehicles WHERE id = ?', id);
+  return row && fromRow(row);
+}
+
+export function findVehicleByDevice(
+  db: Db,
+  deviceId: string
+): BoundVehicle | undefined {
+  const row = db.get<VehicleRow>(
+    'SELECT * FROM vehicles WHERE deviceId = ?',
+    deviceId
+  );
+  return row && fromRow(row);
+}
