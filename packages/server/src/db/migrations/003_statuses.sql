@@ -2,6 +2,9 @@
 CREATE TABLE statuses (
   deviceId TEXT PRIMARY KEY REFERENCES modules,
   statusAt INTEGER NOT NULL,
+  -- The last and the highest `ts` taken, on the module's own clock.
+  lastTs INTEGER NOT NULL,
+  highestTs INTEGER NOT NULL,
   batteryPct INTEGER NOT NULL,
   rangeKm REAL NOT NULL,
   odometerKm REAL NOT NULL,
@@ -13,4 +16,10 @@ CREATE TABLE statuses (
   lat REAL,
   lng REAL,
   positionAt INTEGER
+) STRICT, WITHOUT ROWID;
+
+-- What the alert rules remember about a vehicle between statuses, as JSON.
+CREATE TABLE ruleMemories (
+  vehicleId TEXT PRIMARY KEY REFERENCES vehicles ON DELETE CASCADE,
+  memory TEXT NOT NULL
 ) STRICT, WITHOUT ROWID;

@@ -1,6 +1,34 @@
-import { Router } from 'express';
-import type { Context } from '../../context';
+// Where modules post their status.
 
-export function statusRoutes(_ctx: Context): Router {
-  return Router();
+import express, { Router } from 'express';
+import type { Context } from '../../context';
+import { groupCommits } from '../../db/groupCommits';
+import { Refusal } from '../../refusal';
+import { identifyModule } from '../identifyModule';
+import { ingest } from './ingest';
+import { parseStatuses } from './parseStatuses';
+
+export function statusRoutes(ctx: Context): Router {
+  const commit = groupCommits(ctx.db);
+
+  return Router().post(
+    '/gateway/status',
+    (req, res, next) => {
+      res.locals.deviceId = identifyModule(ctx, req);
+      next();
+    },
+    express.json({ limit: '256kb' }),
+    async (req, res) => {
+      const messages = parseStatuses(req.body);
+      if (messages.some(({ deviceId }) => deviceId !== res.locals.deviceId)) {
+        throw new Refusal(
+          403,
+          'wrong_device',
+          'A module can report only its own deviceId'
+        );
+      }
+      await commit(() => ingest(ctx, messages));
+      res.status(204).end();
+    }
+  );
 }

@@ -1,0 +1,45 @@
+// What happens to each status, in order. The caller holds the transaction.
+
+import { positionOf, type StatusMessage } from '@kickstand/shared';
+import type { Context } from '../../context';
+import { updateRuleMemory } from '../../db/ruleMemories';
+import { findStatus, saveStatus } from '../../db/statuses';
+import { findVehicleByDevice } from '../../db/vehicles';
+import { nextStatus } from './nextStatus';
+import { isNews, timeOf } from './ordering';
+import type { Step } from './step';
+
+const STEPS: Step[] = [];
+
+export function ingest(ctx: Context, batch: StatusMessage[]): void {
+  const { db, clock } = ctx;
+  const now = clock.now();
+
+  for (const [index, message] of batch.entries()) {
+    const at = timeOf(batch, index, now);
+    const previous = findStatus(db, message.deviceId);
+    if (previous && !isNews(previous, { ts: message.ts, at, now })) continue;
+
+    const status = nextStatus(previous, message, at);
+    saveStatus(db, status);
+
+    const vehicle = findVehicleByDevice(db, message.deviceId);
+    if (!vehicle) continue;
+
+    const fix = positionOf(message);
+    const position = positionOf(status);
+    updateRuleMemory(db, vehicle.id, memory => {
+      const report = {
+        vehicle,
+        message,
+        at,
+        fix,
+        position,
+        previous,
+        status,
+        memory,
+      };
+      for (const step of STEPS) step(ctx, report);
+    });
+  }
+}
