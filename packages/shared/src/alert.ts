@@ -28,3 +28,23 @@ export interface AlertEvent {
 }
 
 export type NotificationSettings = Record<AlertType, boolean>;
+
+/** These interrupt, and go by SMS or e-mail when no phone shows them. */
+export function isTheftAlert(type: AlertType): boolean {
+  return ['vibration', 'fence_exit', 'lost_moved'].includes(type);
+}
+
+/** Unread alerts are counted no further than this. */
+export const UNREAD_COUNT_LIMIT = 100;
+
+/** A script cannot see WebSocket pings, so the stream has a heartbeat too. */
+export const PUSH_HEARTBEAT_MS = 30_000;
+
+/** What `/push/stream` sends to a phone. */
+export type PushMessage =
+  { type: 'heartbeat' } | { type: 'alert'; alert: AlertEvent };
+
+/** What a phone sends: its push token first, then one `ack` for each alert. */
+export type PushReply =
+  | { type: 'hello'; token: string }
+  | { type: 'ack'; alertId: string; shown: boolean };
