@@ -1,6 +1,7 @@
 // Checks what a caller sent against a schema.
 
-import type { z } from 'zod';
+import { countCharacters } from '@kickstand/shared';
+import { z } from 'zod';
 import { Refusal } from './refusal';
 
 export function parseInput<Output>(
@@ -13,4 +14,19 @@ export function parseInput<Output>(
   const [{ path, message }] = parsed.error.issues;
   const field = path.join('.') || 'body';
   throw new Refusal(400, 'invalid_input', `${field}: ${message}`);
+}
+
+/** A name that a person typed, tidied onto one line. It may be empty. */
+export function optionalName(maxLength: number) {
+  return z
+    .string()
+    .overwrite(text => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())
+    .refine(
+      name => countCharacters(name) <= maxLength,
+      `Use at most ${maxLength} characters`
+    );
+}
+
+export function requiredName(maxLength: number) {
+  return optionalName(maxLength).min(1, 'Enter a name');
 }

@@ -60,3 +60,21 @@ export function markSettingsApplied(
     version
   );
 }
+
+export function raiseSettingsVersion(db: Db, deviceId: string): void {
+  db.run(
+    `UPDATE modules SET settingsVersion = settingsVersion + 1
+     WHERE deviceId = ?`,
+    deviceId
+  );
+}
+
+/** Cuts off every key that phones hold. The epoch is one of the settings. */
+export function raiseKeyEpoch(db: Db, deviceId: string): void {
+  db.run(
+    `UPDATE modules
+     SET keyEpoch = keyEpoch + 1, settingsVersion = settingsVersion + 1
+     WHERE deviceId = ?`,
+    deviceId
+  );
+}

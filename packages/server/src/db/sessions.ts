@@ -27,3 +27,30 @@ export function findLiveSession(
     now
   );
 }
+
+export function extendSession(
+  db: Db,
+  tokenHash: string,
+  expiresAt: number
+): void {
+  db.run(
+    'UPDATE sessions SET expiresAt = ? WHERE tokenHash = ?',
+    expiresAt,
+    tokenHash
+  );
+}
+
+export function deleteSession(db: Db, { tokenHash }: Session): void {
+  db.run('DELETE FROM sessions WHERE tokenHash = ?', tokenHash);
+}
+
+export function deleteOtherSessions(db: Db, kept: Session): void {
+  db.run(
+    'DELETE FROM sessions WHERE userId = :userId AND tokenHash <> :tokenHash',
+    kept
+  );
+}
+
+export function deleteExpiredSessions(db: Db, now: number): void {
+  db.run('DELETE FROM sessions WHERE expiresAt <= ?', now);
+}

@@ -32,3 +32,7 @@ export function findUserByContact(db: Db, contact: string): User | undefined {
   );
   return row && toUser(row);
 }
+
+export function renameUser(db: Db, id: string, displayName: string): void {
+  db.run('UPDATE users SET displayName = ? WHERE id = ?', displayName, id);
+}

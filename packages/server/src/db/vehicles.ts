@@ -45,3 +45,17 @@ export function findVehicleByDevice(
   );
   return row && fromRow(row);
 }
+
+export function updateVehicle(db: Db, vehicle: BoundVehicle): void {
+  db.run(
+    `UPDATE vehicles
+     SET nickname = :nickname, lostMode = :lostMode,
+         alarmSensitivity = :alarmSensitivity
+     WHERE id = :id`,
+    { ...vehicle, lostMode: Number(vehicle.lostMode) }
+  );
+}
+
+export function deleteVehicle(db: Db, id: string): void {
+  db.run('DELETE FROM vehicles WHERE id = ?', id);
+}

@@ -1,6 +1,9 @@
 // The two ways to reach a person outside the app.
 
+import type { Context } from '../context';
 import { isEmail } from '../services/contacts';
+
+export const SEND_TIMEOUT_MS = 8000;
 
 export interface Message {
   to: string;
@@ -22,4 +25,20 @@ export function senderFor(
   contact: string
 ): Sender | undefined {
   return isEmail(contact) ? senders.mail : senders.sms;
+}
+
+/** Rejects once the time is up, however slowly the other end is answering. */
+export function sendMessage(
+  { senders, clock }: Context,
+  message: Message
+): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const send = senderFor(senders, message.to);
+    if (!send) throw new Error('No sender is set up for this kind of contact');
+
+    const cancelTimeout = clock.after(SEND_TIMEOUT_MS, () =>
+      reject(new Error('The sender did not answer in time'))
+    );
+    send(message).finally(cancelTimeout).then(resolve, reject);
+  });
 }

@@ -11,6 +11,10 @@ import {
 const CIPHER = 'aes-256-gcm';
 const IV_BYTES = 12;
 
+export function hmac(key: Uint8Array, message: Uint8Array | string): Buffer {
+  return createHmac('sha256', key).update(message).digest();
+}
+
 export function hashToken(token: string): string {
   return hash('sha256', token);
 }
@@ -21,9 +25,7 @@ export function hashCode(
   owner: string,
   code: string
 ): string {
-  return createHmac('sha256', secretKey)
-    .update(`${owner}\n${code}`)
-    .digest('hex');
+  return hmac(secretKey, `${owner}\n${code}`).toString('hex');
 }
 
 export function encryptKey(secretKey: Buffer, key: Buffer): string {

@@ -5,6 +5,9 @@ import { bearerToken } from '../../bearerToken';
 import type { Context } from '../../context';
 import type { Session } from '../../db/sessions';
 import { resumeSession } from '../../services/sessions';
+import { limitRequests } from './limitRequests';
+
+const REQUESTS_PER_MINUTE = 600;
 
 declare module 'express-serve-static-core' {
   interface Request {
@@ -13,8 +16,12 @@ declare module 'express-serve-static-core' {
 }
 
 export function requireSession(ctx: Context): RequestHandler {
-  return (req, _res, next) => {
+  const limit = limitRequests(
+    REQUESTS_PER_MINUTE,
+    req => req.session.tokenHash
+  );
+  return (req, res, next) => {
     req.session = resumeSession(ctx, bearerToken(req));
-    next();
+    return limit(req, res, next);
   };
 }
