@@ -5,12 +5,12 @@ import type { Db } from './database';
 
 /** What the alert rules remember about a vehicle between statuses. */
 export interface RuleMemory {
-  /** Its first fix since it was locked. */
-  parkedSpot?: LatLng;
+  /** The lock as last reported, and the first fix since it was locked. */
+  parking?: { locked: boolean; spot: LatLng | null };
   /** Where its members last heard that the lost vehicle was. */
-  lostSpot?: LatLng;
+  lostSpot?: LatLng | null;
   /** Set while it stands unlocked. */
-  standing?: { since: number; alerted: boolean };
+  standing?: { since: number; alerted: boolean } | null;
   vibrationAlertedAt?: number;
   lostAlertedAt?: number;
   lowBatteryAlerted?: boolean;
@@ -37,5 +37,16 @@ export function updateRuleMemory(
     'REPLACE INTO ruleMemories (vehicleId, memory) VALUES (?, ?)',
     vehicleId,
     after
+  );
+}
+
+export function listUnalertedOutages(db: Db, silentSince: number) {
+  return db.all<{ vehicleId: string; lat: number | null; lng: number | null }>(
+    `SELECT vehicles.id AS vehicleId, lat, lng
+     FROM statuses
+     JOIN vehicles USING (deviceId)
+     LEFT JOIN ruleMemories ON ruleMemories.vehicleId = vehicles.id
+     WHERE statusAt < ? AND memory ->> 'offlineAlerted' IS NOT TRUE`,
+    silentSince
   );
 }

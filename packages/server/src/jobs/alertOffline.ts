@@ -1,3 +1,27 @@
-import type { Context } from '../context';
+// Alerts once an outage, when a vehicle has been silent for a day.
 
-export function alertOffline(_ctx: Context): void {}
+import { positionOf } from '@kickstand/shared';
+import type { Context } from '../context';
+import { listUnalertedOutages, updateRuleMemory } from '../db/ruleMemories';
+import { raiseAlert } from '../services/raiseAlert';
+import { DAY_MS } from '../time';
+
+export function alertOffline(ctx: Context): void {
+  const { db, clock } = ctx;
+  const at = clock.now();
+
+  db.transaction(() => {
+    for (const outage of listUnalertedOutages(db, at - DAY_MS)) {
+      const { vehicleId } = outage;
+      updateRuleMemory(db, vehicleId, memory => {
+        memory.offlineAlerted = true;
+      });
+      raiseAlert(ctx, {
+        vehicleId,
+        type: 'offline',
+        at,
+        position: positionOf(outage),
+      });
+    }
+  });
+}

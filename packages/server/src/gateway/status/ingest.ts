@@ -8,8 +8,21 @@ import { findVehicleByDevice } from '../../db/vehicles';
 import { nextStatus } from './nextStatus';
 import { isNews, timeOf } from './ordering';
 import type { Step } from './step';
+import { alertLeftUnlocked } from './steps/alertLeftUnlocked';
+import { alertLostMoved } from './steps/alertLostMoved';
+import { alertLowBattery } from './steps/alertLowBattery';
+import { alertVibration } from './steps/alertVibration';
+import { checkFences } from './steps/checkFences';
+import { endOutage } from './steps/endOutage';
 
-const STEPS: Step[] = [];
+const STEPS: Step[] = [
+  checkFences,
+  alertVibration,
+  alertLostMoved,
+  alertLowBattery,
+  alertLeftUnlocked,
+  endOutage,
+];
 
 export function ingest(ctx: Context, batch: StatusMessage[]): void {
   const { db, clock } = ctx;
