@@ -15,12 +15,13 @@ export function createReporter(
   state: ModuleState
 ) {
   const unsent: StatusMessage[] = [];
-  let lastTs = 0;
+  let lastTs = clock.now();
   let sending = Promise.resolve();
   let cancelNextReport: Cancel | undefined;
   let cancelRetry: Cancel | undefined;
 
   function report(event?: 'vibration') {
+    // The gateway drops a repeated `ts`, and a test's clock stands still.
     lastTs = Math.max(clock.now(), lastTs + 1);
     unsent.push({ ...toStatus(factory.deviceId, lastTs, state), event });
     cancelNextReport?.();
@@ -36,12 +37,12 @@ export function createReporter(
 
   async function sendAll() {
     while (state.hasSignal && unsent.length > 0) {
-      // A future `ts` counts as now, and would then be dropped as a repeat. So
-      // the second status of one millisecond waits for the clock.
-      const now = clock.now();
-      const batch = unsent.slice(0, MAX_STATUS_BATCH).filter(s => s.ts <= now);
-      if (batch.length === 0) return retryAfter(unsent[0].ts - now);
-      if (!(await deliver(batch))) return retryAfter(RETRY_MS);
+      const batch = unsent.slice(0, MAX_STATUS_BATCH);
+      if (!(await deliver(batch))) {
+        cancelRetry?.();
+        cancelRetry = clock.after(RETRY_MS, () => void flush());
+        return;
+      }
       unsent.splice(0, batch.length);
     }
   }
@@ -62,11 +63,6 @@ export function createReporter(
     } catch {
       return false;
     }
-  }
-
-  function retryAfter(delayMs: number) {
-    cancelRetry?.();
-    cancelRetry = clock.after(delayMs, () => void flush());
   }
 
   async function stop() {

@@ -60,10 +60,7 @@ export async function startSimulatedModule(setup: ModuleSetup) {
       : { commandId, result: 'error', reason: 'Vehicle is moving' };
   }
 
-  /**
-   * Resolves once the module and the gateway have heard each other out. On a
-   * clock that stands still, move it a millisecond between two statuses.
-   */
+  /** Resolves once the module and the gateway have heard each other out. */
   async function settled() {
     await reporter.flush();
     // One trip brings settings down, and the next their acknowledgement up.
