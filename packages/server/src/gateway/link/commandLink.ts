@@ -1,15 +1,131 @@
-import type { Context } from '../../context';
-import type { SocketEndpoint } from '../../sockets';
-import { identifyModule } from '../identifyModule';
+// The modules' WebSocket: commands and settings go down, answers come up.
 
-export type CommandLink = SocketEndpoint;
+import { every } from '@kickstand/shared';
+import type { Context } from '../../context';
+import {
+  findOpenCommand,
+  finishCommand,
+  finishOpenCommands,
+  markCommandSent,
+} from '../../db/commands';
+import { markSettingsApplied } from '../../db/modules';
+import {
+  listDevicesAwaitingSettings,
+  readModuleSettings,
+} from '../../db/moduleSettings';
+import {
+  applyAnswer,
+  outcomeIfUndeliverable,
+  TIMED_OUT,
+} from '../../services/commandOutcomes';
+import type { SocketEndpoint } from '../../sockets';
+import { MINUTE_MS } from '../../time';
+import { identifyModule } from '../identifyModule';
+import { createConnections } from './connections';
+import { createDeadlines } from './deadlines';
+import { parseUpMessage } from './upMessage';
+
+export interface CommandLink extends SocketEndpoint {
+  /** Sees a newly stored command through to its end. */
+  relay: (deviceId: string, commandId: string) => void;
+  /** Resolves once the module has no open command. */
+  whenIdle: (deviceId: string) => Promise<void>;
+}
 
 export function startCommandLink(ctx: Context): CommandLink {
+  const { db, clock, events, logger } = ctx;
+  const connections = createConnections();
+  const deadlines = createDeadlines(clock);
+  let stopped = false;
+
+  function relay(deviceId: string, commandId: string) {
+    if (stopped) return timeOutAll();
+    deadlines.set(deviceId, () =>
+      logFailure(() => {
+        finishCommand(db, commandId, TIMED_OUT, clock.now());
+        deadlines.clear(deviceId);
+      })
+    );
+    advanceCommand(deviceId);
+  }
+
+  /** Takes the module's command as far as it can go just now. */
+  function advanceCommand(deviceId: string) {
+    const command = findOpenCommand(db, deviceId);
+    if (!command) return deadlines.clear(deviceId);
+    if (command.state === 'sent') return;
+
+    const { id: commandId, type } = command;
+    const outcome = outcomeIfUndeliverable(ctx, command);
+    if (outcome) {
+      finishCommand(db, commandId, outcome, clock.now());
+      deadlines.clear(deviceId);
+    } else if (connections.isOpen(deviceId)) {
+      markCommandSent(db, commandId);
+      connections.send(deviceId, { commandId, deviceId, type });
+    }
+  }
+
+  function sendSettings(deviceId: string) {
+    if (!connections.isOpen(deviceId)) return;
+    connections.send(deviceId, { settings: readModuleSettings(db, deviceId) });
+  }
+
+  function bringUpToDate(deviceId: string) {
+    sendSettings(deviceId);
+    advanceCommand(deviceId);
+  }
+
+  function receive(deviceId: string, text: string) {
+    const message = parseUpMessage(text);
+    if (!message) {
+      logger.warn({ deviceId }, 'malformed link message');
+    } else if ('settingsVersion' in message) {
+      markSettingsApplied(db, deviceId, message.settingsVersion);
+    } else {
+      applyAnswer(ctx, deviceId, message);
+      advanceCommand(deviceId);
+    }
+  }
+
+  function timeOutAll() {
+    finishOpenCommands(db, TIMED_OUT, clock.now());
+    deadlines.clearAll();
+  }
+
+  /** An error that left a timer or a socket's listener would end the process. */
+  function logFailure(work: () => void) {
+    try {
+      work();
+    } catch (error) {
+      logger.error({ err: error }, 'command link failed');
+    }
+  }
+
+  timeOutAll();
+  events.on('moduleSettingsChanged', bringUpToDate);
+  // An operator's command changes settings from another process, with no event.
+  const stopResending = every(clock, MINUTE_MS, () =>
+    logFailure(() => listDevicesAwaitingSettings(db).forEach(sendSettings))
+  );
+
   return {
+    relay,
+    whenIdle: deadlines.whenCleared,
     admit(request) {
-      identifyModule(ctx, request);
-      return () => {};
+      const deviceId = identifyModule(ctx, request);
+      return socket => {
+        connections.replace(deviceId, socket);
+        socket.on('message', (data: Buffer) =>
+          logFailure(() => receive(deviceId, data.toString()))
+        );
+        bringUpToDate(deviceId);
+      };
     },
-    stop() {},
+    stop() {
+      stopped = true;
+      stopResending();
+      timeOutAll();
+    },
   };
 }
