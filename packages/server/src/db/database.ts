@@ -49,3 +49,13 @@ export function openDatabase(file: string): Db {
     close: () => sqlite.close(),
   };
 }
+
+/** Copies one moment of the database, without holding up its writers. */
+export function copyDatabase(file: string, target: string): void {
+  const sqlite = new Database(file, { readonly: true });
+  try {
+    sqlite.prepare('VACUUM INTO ?').run(target);
+  } finally {
+    sqlite.close();
+  }
+}

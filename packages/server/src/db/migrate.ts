@@ -7,6 +7,11 @@ import type { Database } from 'better-sqlite3';
 const FOLDER = join(import.meta.dirname, 'migrations');
 
 export function migrate(sqlite: Database): void {
+  // Immediate, so that two programs started together take turns.
+  sqlite.transaction(applyMissing).immediate(sqlite);
+}
+
+function applyMissing(sqlite: Database): void {
   const files = readdirSync(FOLDER)
     .filter(name => name.endsWith('.sql'))
     .sort();
@@ -18,10 +23,8 @@ export function migrate(sqlite: Database): void {
   }
   if (applied === files.length) return;
 
-  sqlite.transaction(() => {
-    for (const file of files.slice(applied)) {
-      sqlite.exec(readFileSync(join(FOLDER, file), 'utf8'));
-    }
-    sqlite.pragma(`user_version = ${files.length}`);
-  })();
+  for (const file of files.slice(applied)) {
+    sqlite.exec(readFileSync(join(FOLDER, file), 'utf8'));
+  }
+  sqlite.pragma(`user_version = ${files.length}`);
 }

@@ -1,7 +1,7 @@
 // Taking a vehicle into ownership, and giving it up.
 
 import { randomUUID } from 'node:crypto';
-import type { Vehicle } from '@kickstand/shared';
+import { NICKNAME_MAX_LENGTH, type Vehicle } from '@kickstand/shared';
 import type { Context } from '../context';
 import { findRole, insertMembership } from '../db/memberships';
 import { findModuleByVin, type Module } from '../db/modules';
@@ -60,7 +60,7 @@ export function bindVehicle(
   if (bound) return getVehicle(ctx, userId, bound.id);
 
   const id = randomUUID();
-  const nickname = request.nickname || model;
+  const nickname = request.nickname || model.slice(0, NICKNAME_MAX_LENGTH);
   const createdAt = clock.now();
   db.transaction(() => {
     insertVehicle(db, { id, deviceId, nickname, createdAt });

@@ -28,6 +28,10 @@ export function hashCode(
   return hmac(secretKey, `${owner}\n${code}`).toString('hex');
 }
 
+export function fingerprintOf(secretKey: Buffer): string {
+  return hmac(secretKey, 'fingerprint').toString('hex');
+}
+
 export function encryptKey(secretKey: Buffer, key: Buffer): string {
   const iv = randomBytes(IV_BYTES);
   const cipher = createCipheriv(CIPHER, secretKey, iv);
