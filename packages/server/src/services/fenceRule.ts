@@ -17,7 +17,10 @@ export interface Sighting {
   vibration: boolean;
   /** Locked now and at the previous report, so that nobody rode it between. */
   stayedLocked: boolean;
-  /** Null unless an earlier fix shows where the locked vehicle was left. */
+  /**
+   * Where the locked vehicle was left. The fix that sets this cannot vouch for
+   * itself, and is given the position before it.
+   */
   parkedSpot: LatLng | null;
 }
 
@@ -40,9 +43,8 @@ export function judgeFence(fence: WatchedFence, sighting: Sighting): Verdict {
   const direction = insideNow ? 'enter' : 'exit';
   const due = insideNow !== fence.insideNow || (hoursBegan && !insideNow);
   const wanted = fence.alertOn === direction || fence.alertOn === 'both';
-  const muted =
-    (fence.activeHours !== null && day === null) ||
-    (fence.onlyWhileLocked && !sighting.stayedLocked);
+  const outOfHours = fence.activeHours !== null && day === null;
+  const muted = outOfHours || isExcusedRide(fence, sighting);
 
   return {
     state: { insideNow, crossingSince, lastActiveDay },
@@ -59,6 +61,8 @@ function nextSide(fence: WatchedFence, sighting: Sighting) {
   const mayBeDrift =
     inside !== fence.insideNow &&
     !vibration &&
+    // Held back, the end of a ride would alert later, once it is locked.
+    !isExcusedRide(fence, sighting) &&
     parkedSpot !== null &&
     haversineM(parkedSpot, fix) <= DRIFT_RADIUS_M &&
     at - crossingSince < DRIFT_WAIT_MS;
@@ -66,4 +70,8 @@ function nextSide(fence: WatchedFence, sighting: Sighting) {
   return mayBeDrift
     ? { insideNow: fence.insideNow, crossingSince }
     : { insideNow: inside, crossingSince: null };
+}
+
+function isExcusedRide(fence: WatchedFence, sighting: Sighting): boolean {
+  return fence.onlyWhileLocked && !sighting.stayedLocked;
 }

@@ -14,6 +14,7 @@ import { alertLowBattery } from './steps/alertLowBattery';
 import { alertVibration } from './steps/alertVibration';
 import { checkFences } from './steps/checkFences';
 import { endOutage } from './steps/endOutage';
+import { trackTrip } from './steps/trackTrip';
 
 const STEPS: Step[] = [
   checkFences,
@@ -22,6 +23,7 @@ const STEPS: Step[] = [
   alertLowBattery,
   alertLeftUnlocked,
   endOutage,
+  trackTrip,
 ];
 
 export function ingest(ctx: Context, batch: StatusMessage[]): void {

@@ -2,26 +2,13 @@
 
 import { positionOf } from '@kickstand/shared';
 import { listFences, saveFence } from '../../../db/geofences';
-import { judgeFence } from '../../../services/fenceRule';
+import { judgeFence, type Sighting } from '../../../services/fenceRule';
 import { raiseAlert } from '../../../services/raiseAlert';
-import type { Step } from '../step';
+import type { Report, Step } from '../step';
 
 export const checkFences: Step = (ctx, report) => {
-  const { vehicle, message, at, fix, position, previous, memory } = report;
-  // A newly bound vehicle has no memory, but its module may have reported.
-  const parking = memory.parking ?? {
-    locked: previous?.locked ?? true,
-    spot: positionOf(previous ?? {}),
-  };
-  const stayedLocked = parking.locked && message.locked;
-  const parkedSpot = stayedLocked ? parking.spot : null;
-  memory.parking = {
-    locked: message.locked,
-    spot: message.locked ? (parkedSpot ?? fix) : null,
-  };
-
-  const vibration = message.event === 'vibration';
-  const sighting = { at, fix, vibration, stayedLocked, parkedSpot };
+  const { vehicle, at, position } = report;
+  const sighting = noteSighting(report);
 
   for (const fence of listFences(ctx.db, vehicle.id)) {
     if (!fence.enabled) continue;
@@ -44,3 +31,29 @@ export const checkFences: Step = (ctx, report) => {
     }
   }
 };
+
+/** Describes the report for the fence rule, and remembers where it parks. */
+function noteSighting({
+  message,
+  at,
+  fix,
+  previous,
+  memory,
+}: Report): Sighting {
+  const { locked, event } = message;
+  const lastPosition = positionOf(previous ?? {});
+  // A newly bound vehicle has no memory, but its module may have reported.
+  const before = memory.parking ?? {
+    locked: previous?.locked ?? locked,
+    spot: previous?.locked ? lastPosition : null,
+  };
+  memory.parking = { locked, spot: locked ? (before.spot ?? fix) : null };
+
+  return {
+    at,
+    fix,
+    vibration: event === 'vibration',
+    stayedLocked: before.locked && locked,
+    parkedSpot: locked ? (before.spot ?? lastPosition) : null,
+  };
+}
