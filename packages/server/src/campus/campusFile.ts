@@ -47,6 +47,7 @@ const campusFile = z.object({
 
 export type Position = z.infer<typeof position>;
 export type CampusFeature = z.infer<typeof feature>;
+export type FeatureKind = CampusFeature['properties']['kind'];
 export type CampusFile = z.infer<typeof campusFile>;
 
 export function readCampusFile(file: string): CampusFile {

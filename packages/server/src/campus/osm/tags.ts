@@ -1,9 +1,8 @@
 // What OpenStreetMap's tags mean for a walker and for the map.
 
-import type { CampusFeature } from '../campusFile';
+import type { FeatureKind } from '../campusFile';
 
 export type Tags = Partial<Record<string, string>>;
-type Kind = CampusFeature['properties']['kind'];
 
 const PATH = /^(footway|path|pedestrian|steps|cycleway|bridleway|track)$/;
 const STREET = /^(service|living_street|residential|unclassified|road)$/;
@@ -29,13 +28,13 @@ export function isWalkable(tags: Tags): boolean {
   return suits && admitsWalkers(tags);
 }
 
-export function lineKind({ highway = '' }: Tags): Kind | null {
+export function lineKind({ highway = '' }: Tags): FeatureKind | null {
   if (PATH.test(highway)) return 'path';
   const roads = [STREET, MAIN_ROAD, MOTOR_ROAD];
   return roads.some(type => type.test(highway)) ? 'road' : null;
 }
 
-export function areaKind(tags: Tags): Kind | null {
+export function areaKind(tags: Tags): FeatureKind | null {
   const uses = [tags.natural, tags.landuse, tags.leisure, tags.waterway];
   const is = (type: RegExp) => uses.some(use => use && type.test(use));
 
