@@ -13,14 +13,13 @@ export type Tray = ReturnType<typeof createTray>;
 export function createTray(switches: PhoneSwitches) {
   /** Oldest first. */
   const notifications: LocalNotification[] = [];
-  const changes = createListeners();
+  const shows = createListeners<LocalNotification>();
   const opens = createListeners<NotificationData>();
   let unheardTap: NotificationData | null = null;
 
   function dismiss({ id }: LocalNotification) {
     const index = notifications.findIndex(shown => shown.id === id);
     if (index >= 0) notifications.splice(index, 1);
-    changes.emit();
   }
 
   function tap(notification: LocalNotification) {
@@ -34,7 +33,7 @@ export function createTray(switches: PhoneSwitches) {
       if (switches.get().notificationsPermission === 'granted') {
         dismiss(notification);
         notifications.push(notification);
-        changes.emit();
+        shows.emit(notification);
       }
       return Promise.resolve();
     },
@@ -49,5 +48,5 @@ export function createTray(switches: PhoneSwitches) {
     },
   };
 
-  return { notifier, notifications, tap, dismiss, onChange: changes.add };
+  return { notifier, notifications, tap, onShow: shows.add };
 }

@@ -63,7 +63,7 @@ export function createPeripheral(
 
   return {
     btMac,
-    advertisement() {
+    advertisement: () => {
       const id = advertisedId(btMac);
       if (connected) return null;
       return encodeAdvertisement({ id, lock: lock.describe() });

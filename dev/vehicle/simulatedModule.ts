@@ -82,25 +82,25 @@ export async function startSimulatedModule(setup: ModuleSetup) {
     factory,
     state,
     settled,
-    setAnswering(answering: ModuleState['answering']) {
+    setAnswering: (answering: ModuleState['answering']) => {
       state.answering = answering;
       return settled();
     },
     /** Without a signal it keeps its statuses, and Bluetooth still works. */
-    setSignal(hasSignal: boolean) {
+    setSignal: (hasSignal: boolean) => {
       state.hasSignal = hasSignal;
       if (!hasSignal) link.close();
       return settled();
     },
     /** Riding off unlocks it with its own key. Stopping does not lock it. */
-    setRiding(riding: boolean) {
+    setRiding: (riding: boolean) => {
       stopRide?.();
       if (!riding) return post({});
       lock.turnByHand(false);
       stopRide = startRide(setup, state, reporter.report);
       return settled();
     },
-    lockByHand() {
+    lockByHand: () => {
       stopRide?.();
       lock.turnByHand(true);
       return settled();
@@ -110,7 +110,7 @@ export async function startSimulatedModule(setup: ModuleSetup) {
     shake: () => post({}, 'vibration'),
     carryAway: () =>
       post({ position: farthestSpot(campus, state.position) }, 'vibration'),
-    stop() {
+    stop: () => {
       state.hasSignal = false;
       stopRide?.();
       lock.stop();

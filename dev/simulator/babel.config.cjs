@@ -1,0 +1,3 @@
+// Metro looks for Babel's settings in its project root.
+
+module.exports = { extends: '../../packages/mobile/babel.config.js' };
