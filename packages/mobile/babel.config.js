@@ -5,13 +5,12 @@ module.exports = api => {
 
   return {
     presets: ['module:@react-native/babel-preset'],
-    plugins: ['react-native-worklets/plugin'],
-    overrides: [
-      {
-        // A function, as Metro also loads this configuration with no file.
-        test: file => file?.endsWith('serverUrl.ts') ?? false,
-        plugins: ['transform-inline-environment-variables'],
-      },
+    plugins: [
+      [
+        'transform-inline-environment-variables',
+        { include: ['KICKSTAND_SERVER_URL'] },
+      ],
+      'react-native-worklets/plugin',
     ],
   };
 };
