@@ -34,7 +34,7 @@ export function seed(
     const member = daysAgo % 5 === 3 ? rider : owner;
 
     if (daysAgo % 12 === 1) shared.report(at(2), 'vibration');
-    if (daysAgo % 7 === 5) {
+    if (daysAgo % 7 === 6) {
       spare.ride(spareOwner, at(11), [spot(2), spot(5), home], kmh - 2);
     } else {
       shared.ride(member, at(8), [spot(4), spot(1)], kmh);
