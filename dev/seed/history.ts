@@ -18,9 +18,9 @@ export function backdated(ctx: Context, at: number): Context {
 export function startHistory(
   ctx: Context,
   deviceId: string,
-  odometerKm: number
+  atFirst: Partial<Readings>
 ) {
-  const readings: Readings = { ...parkedAt(ctx.campus.center), odometerKm };
+  const readings: Readings = { ...parkedAt(ctx.campus.center), ...atFirst };
 
   function report(at: number, event?: 'vibration') {
     const status = { ...toStatus(deviceId, at, readings), event };

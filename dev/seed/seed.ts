@@ -20,11 +20,18 @@ export function seed(
   const { owner, rider, spareOwner } = enrol(
     backdated(ctx, midnight - DAYS * DAY_MS)
   );
-  const shared = startHistory(ctx, MODULES.shared.deviceId, 1184);
-  const spare = startHistory(ctx, MODULES.spare.deviceId, 312);
+  const shared = startHistory(ctx, MODULES.shared.deviceId, {
+    odometerKm: 1184,
+    batteryPct: 55,
+  });
+  const spare = startHistory(ctx, MODULES.spare.deviceId, {
+    odometerKm: 312,
+    batteryPct: 70,
+  });
   const spots = findSpots(ctx.campus);
   const home = ctx.campus.center;
 
+  // Remainders vary the days, and in the same way on every start.
   for (let daysAgo = DAYS; daysAgo >= 1; daysAgo--) {
     const lateMs = ((daysAgo * 17) % 50) * MINUTE_MS;
     const at = (hour: number) =>
@@ -44,7 +51,10 @@ export function seed(
       shared.carry(at(19), spots[0]);
       shared.carry(at(20), home);
     }
-    if (shared.readings.batteryPct < LOW_BATTERY_PCT || daysAgo === 5) {
+    if (
+      Math.round(shared.readings.batteryPct) < LOW_BATTERY_PCT ||
+      daysAgo === 7
+    ) {
       shared.readings.batteryPct = 100;
     }
     if (daysAgo > 3) {
