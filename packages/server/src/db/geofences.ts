@@ -1,6 +1,11 @@
 // The geofences table.
 
-import type { ActiveHours, Geofence } from '@kickstand/shared';
+import {
+  METRES_PER_DEGREE,
+  type ActiveHours,
+  type Geofence,
+  type LatLng,
+} from '@kickstand/shared';
 import type { Db, Stored } from './database';
 
 export interface FenceState {
@@ -15,19 +20,52 @@ export type Fence = Geofence & FenceState & { seq: number };
 
 type Row = Stored<Omit<Fence, 'activeHours'>> & { activeHours: string | null };
 
+const fromRow = (row: Row): Fence => ({
+  ...row,
+  enabled: row.enabled === 1,
+  onlyWhileLocked: row.onlyWhileLocked === 1,
+  guardsSpot: row.guardsSpot === 1,
+  insideNow: row.insideNow === 1,
+  activeHours: JSON.parse(row.activeHours ?? 'null') as ActiveHours | null,
+});
+
 export function listFences(db: Db, vehicleId: string): Fence[] {
-  const rows = db.all<Row>(
-    'SELECT * FROM geofences WHERE vehicleId = ? ORDER BY seq',
-    vehicleId
-  );
-  return rows.map(row => ({
-    ...row,
-    enabled: row.enabled === 1,
-    onlyWhileLocked: row.onlyWhileLocked === 1,
-    guardsSpot: row.guardsSpot === 1,
-    insideNow: row.insideNow === 1,
-    activeHours: JSON.parse(row.activeHours ?? 'null') as ActiveHours | null,
-  }));
+  return db
+    .all<Row>(
+      'SELECT * FROM geofences WHERE vehicleId = ? ORDER BY seq',
+      vehicleId
+    )
+    .map(fromRow);
+}
+
+/**
+ * The enabled fences, less those that the fix clearly leaves as they are. That
+ * is nearly all of them, and reading them would be the largest cost of ingest.
+ */
+export function listFencesToJudge(
+  db: Db,
+  vehicleId: string,
+  fix: LatLng | null
+): Fence[] {
+  return db
+    .all<Row>(
+      `SELECT * FROM geofences
+       WHERE vehicleId = :vehicleId AND enabled AND (
+         activeHours IS NOT NULL OR crossingSince IS NOT NULL OR
+         -- Metres that the fix has left to go before it crosses the edge.
+         iif(insideNow, 1, -1) * (radiusM - :metresPerDegree * degrees(acos(min(1,
+           sin(radians(centerLat)) * sin(radians(:lat)) +
+           cos(radians(centerLat)) * cos(radians(:lat)) *
+           cos(radians(centerLng - :lng)))))) < 1
+       )`,
+      {
+        vehicleId,
+        lat: fix?.lat ?? null,
+        lng: fix?.lng ?? null,
+        metresPerDegree: METRES_PER_DEGREE,
+      }
+    )
+    .map(fromRow);
 }
 
 export function saveFence(db: Db, fence: Fence): void {

@@ -17,7 +17,8 @@ export function statusRoutes(ctx: Context): Router {
       res.locals.deviceId = identifyModule(ctx, req);
       next();
     },
-    express.json({ limit: '256kb' }),
+    // A modem's HTTP stack may label the body as anything.
+    express.json({ limit: '256kb', type: () => true }),
     async (req, res) => {
       const messages = parseStatuses(req.body);
       if (messages.some(({ deviceId }) => deviceId !== res.locals.deviceId)) {

@@ -1,17 +1,16 @@
 // Moves each enabled fence on by one report, and alerts on a crossing.
 
 import { positionOf } from '@kickstand/shared';
-import { listFences, saveFence } from '../../../db/geofences';
+import { listFencesToJudge, saveFence } from '../../../db/geofences';
 import { judgeFence, type Sighting } from '../../../services/fenceRule';
 import { raiseAlert } from '../../../services/raiseAlert';
 import type { Report, Step } from '../step';
 
 export const checkFences: Step = (ctx, report) => {
-  const { vehicle, at, position } = report;
+  const { vehicle, at, fix, position } = report;
   const sighting = noteSighting(report);
 
-  for (const fence of listFences(ctx.db, vehicle.id)) {
-    if (!fence.enabled) continue;
+  for (const fence of listFencesToJudge(ctx.db, vehicle.id, fix)) {
     const { state, alert } = judgeFence(fence, sighting);
     if (
       state.insideNow !== fence.insideNow ||
