@@ -34,6 +34,8 @@ export interface MapViewProps {
   datum: MapDatum;
   /** Two or more points. The camera fits them whenever their values change. */
   frame: LatLng[];
+  /** False leaves the camera alone; turning true fits the frame again. */
+  following: boolean;
   /** How much of the map, in points, lies under a header or a sheet. */
   covered: { top: number; bottom: number };
   markers: MapMarker[];

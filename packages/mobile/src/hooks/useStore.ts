@@ -1,0 +1,7 @@
+// React Redux's hooks, typed for this store.
+
+import { useDispatch, useSelector } from 'react-redux';
+import type { AppStore, RootState } from '../store';
+
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();

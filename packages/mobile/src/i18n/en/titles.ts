@@ -1,0 +1,26 @@
+// The title of each route.
+
+export const titles = {
+  SignIn: 'Sign in',
+  EnterCode: 'Enter your code',
+  Tabs: 'Kickstand',
+  Home: 'Home',
+  Alerts: 'Alerts',
+  Me: 'Me',
+  Bind: 'Bind vehicle',
+  SwitchVehicle: 'Your vehicles',
+  Controls: 'Controls',
+  Find: 'Find vehicle',
+  Geofences: 'Geofences',
+  GeofenceEditor: 'Geofence',
+  Security: 'Security',
+  BatterySwap: 'Battery swap',
+  Profile: 'Profile',
+  MyVehicles: 'My vehicles',
+  VehicleSettings: 'Vehicle',
+  RenameVehicle: 'Rename',
+  ShareVehicle: 'Share',
+  RidingData: 'My riding data',
+  Trip: 'Trip',
+  NotificationSettings: 'Notification settings',
+};
