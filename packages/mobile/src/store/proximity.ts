@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const proximitySlice = createSlice({
+  name: 'proximity',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const proximityStatusSlice = createSlice({
+  name: 'proximityStatus',
+  initialState: {},
+  reducers: {},
+});
