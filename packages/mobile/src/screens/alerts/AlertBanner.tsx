@@ -1,0 +1,5 @@
+import type { AlertEvent } from '@kickstand/shared';
+
+export function AlertBanner(_props: { alert: AlertEvent }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GeofenceEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BatterySwapScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RidingDataScreen() {
+  return null;
+}

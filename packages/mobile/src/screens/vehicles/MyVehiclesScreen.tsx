@@ -1,0 +1,3 @@
+export function MyVehiclesScreen() {
+  return null;
+}

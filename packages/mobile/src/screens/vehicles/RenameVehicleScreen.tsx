@@ -1,0 +1,3 @@
+export function RenameVehicleScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareVehicleScreen() {
+  return null;
+}

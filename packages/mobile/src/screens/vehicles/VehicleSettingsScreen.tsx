@@ -1,0 +1,3 @@
+export function VehicleSettingsScreen() {
+  return null;
+}
