@@ -31,6 +31,7 @@ export function createPreviewMap(
 
     const attach = useCallback((container: HTMLDivElement) => {
       const created = L.map(container, MAP_OPTIONS);
+      created.createPane('labels');
       setMap(created);
       return () => void created.remove();
     }, []);

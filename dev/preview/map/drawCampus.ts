@@ -44,14 +44,15 @@ export function drawCampus(
     lines('road', palette.road),
   ];
   const labels = L.layerGroup();
-  const campus = L.layerGroup([
+  const layers = [
     areas('green'),
     areas('sport'),
     areas('water'),
     ...ways,
     areas('building', palette.edge),
     labels,
-  ]).addTo(map);
+  ];
+  layers.forEach(layer => layer.addTo(map));
 
   const places = namedPlaces(features);
   const handlers = {
@@ -68,7 +69,7 @@ export function drawCampus(
 
   return () => {
     map.off(handlers);
-    campus.remove();
+    layers.forEach(layer => layer.remove());
     renderer.remove();
   };
 }

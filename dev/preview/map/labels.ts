@@ -56,7 +56,7 @@ function labelFor({ name, bounds }: Place, palette: Palette): L.Marker {
   html.style.webkitTextStrokeColor = palette.ground;
   return L.marker(bounds.getCenter(), {
     icon: L.divIcon({ html, className: 'map-label', iconSize: LABEL_SIZE }),
-    pane: 'shadowPane',
+    pane: 'labels',
     interactive: false,
     keyboard: false,
   });

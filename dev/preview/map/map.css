@@ -8,6 +8,11 @@
   outline: none;
 }
 
+/* Over the base map, and under the app's lines and circles. */
+.leaflet-labels-pane {
+  z-index: 300;
+}
+
 .map-label,
 .map-marker > div {
   display: flex;

@@ -1,13 +1,8 @@
 // `import-campus`: turns an OpenStreetMap export into a campus file.
 
-import {
-  existsSync,
-  realpathSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
-import { basename, dirname } from 'node:path';
+import { existsSync } from 'node:fs';
+import { realpath, rename, rm, writeFile } from 'node:fs/promises';
+import { basename, parse } from 'node:path';
 import type { MapDatum } from '@kickstand/shared';
 import { Command, Option } from 'commander';
 import { formatCampusFile, MAP_DATUMS } from '../campus/campusFile';
@@ -15,8 +10,9 @@ import { convertExtract } from '../campus/osm/convertExtract';
 import { TRUNCATED } from '../campus/osm/readXml';
 
 const CAUSE_BY_CODE: Partial<Record<string, string>> = {
-  ENOENT: 'there is no such file.',
+  ENOENT: 'there is no such file or folder.',
   EISDIR: 'it is a folder.',
+  EACCES: 'permission is denied.',
   Z_BUF_ERROR: TRUNCATED,
   Z_DATA_ERROR: 'its gzip data is damaged. Download it again.',
   ERR_ENCODING_INVALID_ENCODED_DATA: 'it is not XML saved as UTF-8.',
@@ -40,39 +36,36 @@ async function importCampus(
   out: string,
   options: { name?: string; mapDatum?: MapDatum }
 ) {
-  if (!existsSync(dirname(out))) {
-    throw new Error(`Cannot write ${out}: its folder does not exist.`);
-  }
-
-  const name =
-    options.name?.trim() || basename(file).replace(/(?<=.)\.osm.*/, '');
-  const campus = await convertExtract(file, name, options.mapDatum).catch(
-    ({ code = '', message }: NodeJS.ErrnoException) => {
-      throw new Error(
-        `Cannot import ${file}: ${CAUSE_BY_CODE[code] ?? message}`
-      );
-    }
-  );
-  if (
-    existsSync(out) &&
-    realpathSync.native(out) === realpathSync.native(file)
-  ) {
+  const input = await realpath(file).catch(explain(`Cannot import ${file}`));
+  if (existsSync(out) && (await realpath(out)) === input) {
     throw new Error(`Cannot write ${out}: it is the export itself.`);
   }
 
-  writeWhole(out, formatCampusFile(campus));
+  const name = options.name?.trim() || parse(basename(file, '.gz')).name;
+  const campus = await convertExtract(file, name, options.mapDatum).catch(
+    explain(`Cannot import ${file}`)
+  );
+  await writeWhole(out, formatCampusFile(campus)).catch(
+    explain(`Cannot write ${out}`)
+  );
   console.log(
     `Wrote ${campus.features.length} features to ${out}. Name it in CAMPUS_FILE and restart the server.`
   );
 }
 
 /** A rename is all or nothing, so a failure leaves an earlier file as it was. */
-function writeWhole(file: string, text: string) {
+async function writeWhole(file: string, text: string) {
   const draft = `${file}.${process.pid}.tmp`;
   try {
-    writeFileSync(draft, text, { flush: true });
-    renameSync(draft, file);
+    await writeFile(draft, text, { flush: true });
+    await rename(draft, file);
   } finally {
-    rmSync(draft, { force: true });
+    await rm(draft, { force: true });
   }
+}
+
+function explain(failure: string) {
+  return ({ code = '', message }: NodeJS.ErrnoException): never => {
+    throw new Error(`${failure}: ${CAUSE_BY_CODE[code] ?? message}`);
+  };
 }

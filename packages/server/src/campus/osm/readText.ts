@@ -1,7 +1,7 @@
 // Streams the text of an export, gzipped or plain, whatever the file is named.
 
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { pipeline } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 
@@ -9,16 +9,25 @@ const MAX_MEGABYTES = 100;
 const GZIP_MARK = '\x1f\x8b';
 
 export async function* readText(file: string): AsyncGenerator<string> {
-  checkSize((await stat(file)).size);
-
+  await checkSize(file);
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  let bytesRead = 0;
   for await (const chunk of await openBytes(file)) {
-    bytesRead += chunk.length;
-    checkSize(bytesRead);
     yield decoder.decode(chunk, { stream: true });
   }
-  if (bytesRead === 0) throw new Error('it is empty.');
+}
+
+/** A pass of its own, since counting is far quicker than parsing. */
+async function checkSize(file: string) {
+  let bytes = 0;
+  for await (const chunk of await openBytes(file)) {
+    bytes += chunk.length;
+    if (bytes > MAX_MEGABYTES * 1e6) {
+      throw new Error(
+        `it is too large, with over ${MAX_MEGABYTES} MB of XML. Export a smaller area.`
+      );
+    }
+  }
+  if (bytes === 0) throw new Error('it is empty.');
 }
 
 async function openBytes(file: string): Promise<AsyncIterable<Buffer>> {
@@ -34,13 +43,7 @@ async function openBytes(file: string): Promise<AsyncIterable<Buffer>> {
   }
 
   const bytes = createReadStream(file);
-  return head.startsWith(GZIP_MARK) ? bytes.compose(createGunzip()) : bytes;
-}
-
-function checkSize(bytes: number) {
-  if (bytes > MAX_MEGABYTES * 1e6) {
-    throw new Error(
-      `it is too large, with over ${MAX_MEGABYTES} MB of XML. Export a smaller area.`
-    );
-  }
+  if (!head.startsWith(GZIP_MARK)) return bytes;
+  // An error reaches whoever reads the result, so the callback has no work.
+  return pipeline(bytes, createGunzip(), () => {});
 }

@@ -16,16 +16,15 @@ const WATER = /^(water|reservoir|basin|riverbank|swimming_pool)$/;
 const GREEN =
   /^(park|garden|grass|grassland|meadow|forest|wood|scrub|recreation_ground|village_green)$/;
 
-/** True of a way or a node. A value may be a list, as in `customers;permit`. */
+/** For a way or a node. A value may be a list, as in `customers;permit`. */
 export function admitsWalkers(tags: Tags): boolean {
   const access = tags.foot ?? tags.access ?? 'yes';
   return access.split(';').some(value => ALLOWED.test(value.trim()));
 }
 
 export function isWalkable(tags: Tags): boolean {
-  const { highway = '' } = tags;
-  const suits = [PATH, STREET, MAIN_ROAD].some(type => type.test(highway));
-  return suits && admitsWalkers(tags);
+  if (MOTOR_ROAD.test(tags.highway ?? '') && !tags.foot) return false;
+  return lineKind(tags) !== null && admitsWalkers(tags);
 }
 
 export function lineKind({ highway = '' }: Tags): FeatureKind | null {
