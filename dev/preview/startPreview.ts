@@ -1,7 +1,7 @@
 // Serves the phone app to a browser, drawn by react-native-web.
 
 import type { AddressInfo } from 'node:net';
-import { createServer } from 'vite';
+import { createLogger, createServer, type Logger } from 'vite';
 import { LOOPBACK } from '../ports';
 
 // The libraries' own web builds come first. The app has none.
@@ -24,8 +24,7 @@ export async function startPreview(options: PreviewOptions) {
     configFile: false,
     root: import.meta.dirname,
     cacheDir,
-    logLevel: 'warn',
-    clearScreen: false,
+    customLogger: quietLogger(),
     define: GLOBALS,
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -63,4 +62,15 @@ export async function startPreview(options: PreviewOptions) {
 function forward(prefix: string, target: string) {
   const rewrite = (path: string) => path.slice(prefix.length);
   return { [`${prefix}/`]: { target, ws: true, rewrite } };
+}
+
+/** A page that reloads resets its sockets, which is no error worth a trace. */
+function quietLogger(): Logger {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  return {
+    ...logger,
+    error(message, options) {
+      if (!/ECONNRESET|EPIPE/.test(message)) logger.error(message, options);
+    },
+  };
 }

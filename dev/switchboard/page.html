@@ -28,7 +28,7 @@
       }
       [role='group'] {
         display: grid;
-        grid-template-columns: 160px 1fr;
+        grid-template-columns: 170px 1fr;
         align-items: baseline;
         padding: 3px 0;
       }
