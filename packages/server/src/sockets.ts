@@ -3,7 +3,7 @@
 
 import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { every, type Cancel } from '@kickstand/shared';
+import { every, type Cancel, type Clock } from '@kickstand/shared';
 import { WebSocketServer, type WebSocket } from 'ws';
 import type { Context } from './context';
 import { Refusal } from './refusal';
@@ -26,7 +26,6 @@ export function serveSockets(
     noServer: true,
     maxPayload: MAX_MESSAGE_BYTES,
   });
-  const awaitingPong = new WeakSet<WebSocket>();
 
   function admit(request: IncomingMessage) {
     const [path] = (request.url ?? '').split('?');
@@ -41,7 +40,7 @@ export function serveSockets(
       const onOpen = admit(request);
       sockets.handleUpgrade(request, stream, head, socket => {
         socket.on('error', () => socket.terminate());
-        socket.on('pong', () => awaitingPong.delete(socket));
+        dropWhenSilent(clock, socket);
         onOpen(socket);
       });
     } catch (error) {
@@ -51,22 +50,22 @@ export function serveSockets(
     }
   });
 
-  const stopPinging = every(clock, PING_INTERVAL_MS, () => {
-    for (const socket of sockets.clients) {
-      if (awaitingPong.has(socket)) {
-        socket.terminate();
-      } else {
-        awaitingPong.add(socket);
-        socket.ping();
-      }
-    }
-  });
-
   return () => {
-    stopPinging();
     for (const endpoint of endpoints.values()) endpoint.stop();
     for (const socket of sockets.clients) socket.terminate();
   };
+}
+
+/** A timer for each socket, as pinging thousands at once stalls the server. */
+function dropWhenSilent(clock: Clock, socket: WebSocket): void {
+  let answered = true;
+  const stopPinging = every(clock, PING_INTERVAL_MS, () => {
+    if (!answered) return socket.terminate();
+    answered = false;
+    socket.ping();
+  });
+  socket.on('pong', () => (answered = true));
+  socket.on('close', stopPinging);
 }
 
 function refuse(stream: Duplex, { status, code, message }: Refusal): void {
