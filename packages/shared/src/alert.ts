@@ -34,9 +34,6 @@ export function isTheftAlert(type: AlertType): boolean {
   return ['vibration', 'fence_exit', 'lost_moved'].includes(type);
 }
 
-/** Unread alerts are counted no further than this. */
-export const UNREAD_COUNT_LIMIT = 100;
-
 /** A script cannot see WebSocket pings, so the stream has a heartbeat too. */
 export const PUSH_HEARTBEAT_MS = 30_000;
 

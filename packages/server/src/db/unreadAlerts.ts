@@ -1,7 +1,9 @@
 // The unreadAlerts table: a row for each member who has yet to read an alert.
 
-import { UNREAD_COUNT_LIMIT } from '@kickstand/shared';
 import type { Db } from './database';
+
+/** Counting stops here, so that years of unread alerts cost no more. */
+const UNREAD_COUNT_LIMIT = 100;
 
 export function markUnreadForMembers(
   db: Db,

@@ -78,5 +78,5 @@ export function createStreamPush(parts: Parts): PushService {
 }
 
 function reply(socket: WebSocket, message: PushReply) {
-  if (socket.readyState === socket.OPEN) socket.send(JSON.stringify(message));
+  socket.send(JSON.stringify(message));
 }
