@@ -5,12 +5,14 @@ import { requiredName } from '../parseInput';
 import { bindingCodeField, vinField } from '../services/bindingFields';
 
 const MODEL_MAX_LENGTH = 60;
+/** 8.60123E+14 or 1234.0, where the factory wrote plain digits. */
+const REWRITTEN_NUMBER = /^\d+(([.,]\d+)?E\+\d+|[.,]0+)$/i;
 
 const cell = z
   .string('The cell is empty')
   .refine(
-    text => !/^\d([.,]\d+)?E\+\d+$/i.test(text),
-    'A spreadsheet has rounded this number; format the column as text'
+    text => !REWRITTEN_NUMBER.test(text),
+    'A spreadsheet has rewritten this number; format the column as text'
   )
   .refine(
     text => !text.includes('\ufffd'),

@@ -1,6 +1,6 @@
 // Phone numbers and e-mail addresses.
 
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
@@ -42,9 +42,8 @@ function normalisePhone({ senders, settings }: Context, text: string): string {
     throw invalidContact('Start the phone number with + and its country code');
   }
   const phone = parsePhoneNumberFromString(text, settings.phoneRegion);
-  // By length alone: a stricter check would shut out newly issued ranges.
-  if (!phone?.isPossible()) {
-    throw invalidContact('That phone number has too few or too many digits');
+  if (!phone?.isValid()) {
+    throw invalidContact('That is not a valid phone number; check its digits');
   }
   return phone.number;
 }

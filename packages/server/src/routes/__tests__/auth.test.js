@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
 import { aUser } from '../../__tests__/support/builders';
 import { httpClient } from '../../__tests__/support/httpClient';
-import { aVisitor } from '../../__tests__/support/visitor';
 import { test } from '../../__tests__/support/test';
+import { aVisitor } from '../../__tests__/support/visitor';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time';
 
 async function askForCodes(visitor, count) {
