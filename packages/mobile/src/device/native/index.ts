@@ -18,6 +18,7 @@ import { createPermissions } from './permissions';
 import { createRadio } from './radio';
 import { signer } from './signer';
 import { createStreamPush } from './streamPush';
+import { TimePicker } from './TimePicker';
 
 export function createNativeDevice(serverUrl: string): Device {
   const permissions = createPermissions();
@@ -40,5 +41,6 @@ export function createNativeDevice(serverUrl: string): Device {
     storage: AsyncStorage,
     GradientView,
     MapView,
+    TimePicker,
   };
 }
