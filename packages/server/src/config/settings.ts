@@ -1,6 +1,6 @@
 // The environment variables that an operator sets, and what each must look like.
 
-import { isSupportedCountry, type CountryCode } from 'libphonenumber-js';
+import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
 import { SAMPLE_CAMPUS_FILE } from '../campus/campus';
 
@@ -58,7 +58,6 @@ export const serverSettings = keyedDatabaseSettings
       .string()
       .toUpperCase()
       .refine(isSupportedCountry, 'Use a two-letter country code, such as CN')
-      .transform(code => code as CountryCode)
       .optional(),
     CAMPUS_FILE: z.string().default(SAMPLE_CAMPUS_FILE),
     BATTERY_SWAP_URL: z.url('Use a whole link, with its scheme').optional(),

@@ -1,6 +1,7 @@
 // `backup FILE`: a consistent copy of the database, while the server runs.
 
 import { existsSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { Command } from 'commander';
 import { existingDatabaseFile } from '../config/databaseFile';
 import { copyDatabase } from '../db/database';
@@ -16,6 +17,9 @@ function backup(file: string): void {
   const source = existingDatabaseFile();
   if (existsSync(file)) {
     throw new Error(`${file} already exists; give the backup a new name.`);
+  }
+  if (!existsSync(dirname(file))) {
+    throw new Error(`The folder ${dirname(file)} does not exist.`);
   }
 
   // Renamed only once whole, so that half a copy never passes for a backup.

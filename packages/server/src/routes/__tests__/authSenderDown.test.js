@@ -44,6 +44,17 @@ test('a mail that hangs holds up nobody else', async ({ server }) => {
   await stuck;
 });
 
+test('codes still on their way count toward the limit', async ({ server }) => {
+  const visitor = aVisitor(server);
+  spyOnMail(server).mockReturnValue(new Promise(() => {}));
+
+  const answers = Array.from({ length: 6 }, visitor.askForCode);
+
+  expect((await Promise.race(answers)).status).toBe(429);
+  server.clock.skip(SEND_TIMEOUT_MS);
+  await Promise.all(answers);
+});
+
 test('codes that were not sent spend no allowance', async ({ server }) => {
   const visitor = aVisitor(server);
   const mail = spyOnMail(server).mockRejectedValue(new Error('down'));
