@@ -17,6 +17,7 @@ interface Push {
 export type UnshownTheft = Omit<AlertRow, 'read'> & {
   userId: string;
   contact: string;
+  queuedAt: number;
 };
 
 export function insertPush(db: Db, push: Push): void {
@@ -50,7 +51,7 @@ export function listUnshownThefts(
 ): UnshownTheft[] {
   return db.all(
     `SELECT max(seq), alerts.*, nickname AS vehicleName,
-            pushes.userId, coalesce(phone, email) AS contact
+            pushes.userId, queuedAt, coalesce(phone, email) AS contact
      FROM pushes
      JOIN alerts ON seq = alertSeq
      JOIN vehicles ON vehicles.id = alerts.vehicleId

@@ -8,12 +8,11 @@ import {
   settleTheftsUpTo,
   type UnshownTheft,
 } from '../db/pushes';
-import { senderFor, type Message } from '../senders/senders';
+import { sendMessage, type Message } from '../senders/senders';
 import { HOUR_MS, MINUTE_MS } from '../time';
 
 const WAIT_FOR_PHONE_MS = MINUTE_MS;
 const PAUSE_MS = 15 * MINUTE_MS;
-const RETRY_AFTER_MS = MINUTE_MS;
 const GIVE_UP_AFTER_MS = HOUR_MS;
 const MESSAGES_PER_RUN = 50;
 
@@ -32,16 +31,16 @@ export function sendTheftFallbacks(ctx: Context): void {
   }
 }
 
-async function sendFallback(
-  { db, clock, senders }: Context,
-  theft: UnshownTheft
-): Promise<void> {
+async function sendFallback(ctx: Context, theft: UnshownTheft): Promise<void> {
+  const { db, clock } = ctx;
   // The pause comes first, so neither a slow sender nor a crash sends two.
   pauseFallback(db, theft, clock.now() + PAUSE_MS);
   try {
-    await senderFor(senders, theft.contact)?.(toMessage(theft));
+    await sendMessage(ctx, toMessage(theft));
   } catch (error) {
-    pauseFallback(db, theft, clock.now() + RETRY_AFTER_MS);
+    // The wait doubles, since a message that timed out may still have gone.
+    const waitMs = Math.min(clock.now() - theft.queuedAt, PAUSE_MS);
+    pauseFallback(db, theft, clock.now() + waitMs);
     throw error;
   }
   settleTheftsUpTo(db, theft);

@@ -46,7 +46,7 @@ export function startAlertDelivery(core: Core): Cancel {
       }),
       registerForPushes(core),
       askWithFirstVehicle(core),
-      store.dispatch(getNotificationSettings.initiate()).unsubscribe,
+      keepSettingsLoaded(core),
       during(core, couldNotify, () => device.background.hold('alerts')),
       during(core, inView, () =>
         every(device.clock, REFRESH_INTERVAL_MS, refreshAlerts)
@@ -54,6 +54,11 @@ export function startAlertDelivery(core: Core): Cancel {
       watch(core, countVehicles, refreshAlerts)
     )
   );
+}
+
+function keepSettingsLoaded({ store }: Core): Cancel {
+  const subscription = store.dispatch(getNotificationSettings.initiate());
+  return () => subscription.unsubscribe();
 }
 
 /** Asks when there is first something to guard, and not again at each launch. */

@@ -138,14 +138,16 @@ test('a message that fails is sent a minute later', async ({ server }) => {
   expect(server.outbox).toHaveLength(1);
 });
 
-test('a sender that stays down is tried for an hour', async ({ server }) => {
+test('a sender that stays down is given up after seven tries', async ({
+  server,
+}) => {
   const mail = vi.spyOn(server.ctx.senders, 'mail');
   mail.mockRejectedValue(new Error('down'));
   anAlert(server, await aVehicle(server));
 
-  await liveThrough(server, 70);
+  await liveThrough(server, 120);
 
-  expect(mail).toHaveBeenCalledTimes(60);
+  expect(mail).toHaveBeenCalledTimes(7);
 });
 
 test("a message that hangs holds up nobody else's", async ({ server }) => {
@@ -154,7 +156,7 @@ test("a message that hangs holds up nobody else's", async ({ server }) => {
   anAlert(server, await aVehicle(server));
   anAlert(server, await aVehicle(server));
 
-  await liveThrough(server, 5);
+  await liveThrough(server, 1);
 
   expect(mail).toHaveBeenCalledTimes(2);
   expect(server.outbox).toHaveLength(1);
