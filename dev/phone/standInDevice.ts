@@ -41,7 +41,7 @@ export function createStandInDevice({
   const disk = {};
   const dialogs = { asked: [] as Question[], answer: true };
 
-  const device: Omit<Device, 'GradientView' | 'MapView'> = {
+  const device: Omit<Device, 'GradientView' | 'MapView' | 'TimePicker'> = {
     ...system.services,
     ...createStores(disk),
     platform,

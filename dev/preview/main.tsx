@@ -17,6 +17,7 @@ import { showBanners } from './banners';
 import { dialogs } from './dialogs';
 import { GradientView } from './GradientView';
 import { createPreviewMap } from './map/createPreviewMap';
+import { TimePicker } from './TimePicker';
 
 type CampusGeoJson = Parameters<typeof createPreviewMap>[0];
 
@@ -46,6 +47,7 @@ const device: Device = {
   signer,
   storage,
   GradientView,
+  TimePicker,
   MapView: createPreviewMap((await campus.json()) as CampusGeoJson),
 };
 

@@ -99,3 +99,24 @@ dialog div button + button {
 dialog .destructive {
   color: light-dark(#b91f1a, #ff8a80);
 }
+
+/* react-native-web draws a small switch with a teal thumb. This is a phone's. */
+div:has(> input[role='switch']) {
+  width: 48px !important;
+  height: 28px !important;
+
+  & > div:nth-child(1) {
+    height: 100%;
+    border-radius: 14px !important;
+  }
+
+  & > div:nth-child(2) {
+    background: white !important;
+    translate: 4px 4px;
+    scale: 1.15;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    translate: -4px 4px;
+  }
+}

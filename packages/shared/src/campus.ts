@@ -10,6 +10,8 @@ export type MapDatum = 'wgs84' | 'gcj02';
 
 export interface CampusInfo {
   name: string;
+  /** A point on a path near the middle. */
+  center: LatLng;
   southWest: LatLng;
   northEast: LatLng;
   mapDatum: MapDatum;

@@ -22,11 +22,19 @@ interface SheetProps {
   /** Opens to the top, so that changing content moves nothing under a thumb. */
   tall?: boolean;
   children: ReactNode;
+  /** Stays at the foot of a tall sheet. */
+  footer?: ReactNode;
 }
 
 const TALL = ['100%'];
 
-export function Sheet({ title, subtitle, tall = false, children }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  tall = false,
+  children,
+  footer,
+}: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -67,6 +75,11 @@ export function Sheet({ title, subtitle, tall = false, children }: SheetProps) {
           {children}
         </View>
       </BottomSheetScrollView>
+      {footer && (
+        <View style={[styles.footer, { marginBottom: insets.bottom }]}>
+          {footer}
+        </View>
+      )}
     </BottomSheet>
   );
 }
@@ -87,4 +100,5 @@ const styles = StyleSheet.create({
   content: { gap: spacing.l, padding: spacing.l, paddingTop: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
   titles: { flex: 1 },
+  footer: { padding: spacing.l, paddingTop: spacing.s },
 });

@@ -1,6 +1,6 @@
 // A labelled input, with its hint or its error beneath it.
 
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { radius, size, spacing, typography } from '../theme/theme';
@@ -14,6 +14,7 @@ interface TextFieldProps extends Omit<
   label: string;
   hint?: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, hint, error, ...input }: TextFieldProps) {

@@ -18,6 +18,7 @@ import type { PushService } from './push';
 import type { Radio } from './radio';
 import type { Signer } from './signer';
 import type { Storage } from './storage';
+import type { TimePickerProps } from './timePicker';
 
 export interface Device {
   platform: 'android' | 'ios';
@@ -37,4 +38,5 @@ export interface Device {
   storage: Storage;
   GradientView: ComponentType<GradientViewProps>;
   MapView: ComponentType<MapViewProps>;
+  TimePicker: ComponentType<TimePickerProps>;
 }

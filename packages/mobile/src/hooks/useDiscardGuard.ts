@@ -1,12 +1,17 @@
 // Asks before a screen with unsaved edits is left.
 
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  CommonActions,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from './useConfirm';
 
-/** Returns a function that lifts the guard. Call it after a save. */
-export function useDiscardGuard(edited: boolean): () => void {
+/** Returns the way to leave with no question, for after a save. */
+export function useDiscardGuard(edited: boolean) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const navigation = useNavigation();
@@ -20,7 +25,9 @@ export function useDiscardGuard(edited: boolean): () => void {
     );
   });
 
-  return () => {
+  return (way: NavigationAction = CommonActions.goBack()) => {
     saved.current = true;
+    // The person may have left while it was saving.
+    if (navigation.isFocused()) navigation.dispatch(way);
   };
 }

@@ -61,3 +61,8 @@ export function formatDayAndTime(at: Time, now: number): string {
     time: formatTime(at),
   });
 }
+
+/** "Locked · 80%", leaving out the facts that do not apply. */
+export function joinFacts(facts: (string | false | null)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}

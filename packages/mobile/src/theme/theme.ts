@@ -15,6 +15,7 @@ export const size = {
   control: 52,
   mainControl: 60,
   emblem: 72,
+  smallMap: 200,
   batteryArc: 116,
   batteryArcStroke: 9,
 };

@@ -14,7 +14,7 @@ export const SAMPLE_CAMPUS_FILE = join(import.meta.dirname, 'sample.geojson');
 export const MAX_OFF_PATH_M = 200;
 
 export interface Campus {
-  info: Omit<CampusInfo, 'batterySwapUrl'>;
+  info: Omit<CampusInfo, 'center' | 'batterySwapUrl'>;
   /** A point on a path near the middle. */
   center: LatLng;
   /** Door to door. Null when either end is off the map. */

@@ -35,7 +35,11 @@ export function campusRoutes({ campus, settings }: Context): Router {
 
   router.get('/campus', (_req, res) => {
     const batterySwapUrl = settings.batterySwapUrl ?? null;
-    res.json({ ...campus.info, batterySwapUrl } satisfies CampusInfo);
+    res.json({
+      ...campus.info,
+      center: campus.center,
+      batterySwapUrl,
+    } satisfies CampusInfo);
   });
 
   router.get('/route', (req, res) => {

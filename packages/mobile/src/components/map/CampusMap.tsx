@@ -12,7 +12,7 @@ import type { MapViewProps } from '../../device/mapView';
 import { useDevice } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCampus } from '../../store/campus';
-import { radius, spacing } from '../../theme/theme';
+import { radius, size, spacing } from '../../theme/theme';
 import { useColors } from '../../theme/useColors';
 import { AppText } from '../AppText';
 
@@ -53,7 +53,10 @@ export function CampusMap({
             color="muted"
             style={[
               styles.credit,
-              { bottom: covered.bottom, backgroundColor: colors.card },
+              {
+                top: Math.max(0, covered.top - size.target),
+                backgroundColor: colors.card,
+              },
             ]}
           >
             {t(`common.mapCredit.${campus.source}`)}
@@ -80,7 +83,7 @@ function withSurroundings(frame: LatLng[], campus: CampusInfo): LatLng[] {
 const styles = StyleSheet.create({
   credit: {
     position: 'absolute',
-    right: 0,
+    alignSelf: 'center',
     margin: spacing.s,
     paddingHorizontal: spacing.s,
     paddingVertical: spacing.xs,

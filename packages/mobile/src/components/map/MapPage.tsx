@@ -23,19 +23,22 @@ interface MapPageProps {
     ComponentProps<typeof CampusMap>,
     'covered' | 'onPan' | 'following'
   >;
+  /** When this changes, a panned map follows its frame again. */
+  subject?: string;
   /** Scrolls inside the sheet. */
   children: ReactNode;
   /** Stays at the foot of the sheet. */
   footer?: ReactNode;
 }
 
-export function MapPage({ map, children, footer }: MapPageProps) {
+export function MapPage({ map, subject = '', children, footer }: MapPageProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const [sheetHeight, setSheetHeight] = useState(0);
-  const [following, setFollowing] = useState(true);
+  const [pannedFrom, setPannedFrom] = useState<string | null>(null);
+  const following = pannedFrom !== subject;
   const top = insets.top + spacing.m;
 
   return (
@@ -44,7 +47,7 @@ export function MapPage({ map, children, footer }: MapPageProps) {
         {...map}
         covered={{ top: top + size.target, bottom: sheetHeight }}
         following={following}
-        onPan={() => setFollowing(false)}
+        onPan={() => setPannedFrom(subject)}
       />
       <RoundButton
         icon={ChevronLeft}
@@ -56,7 +59,7 @@ export function MapPage({ map, children, footer }: MapPageProps) {
         <RoundButton
           icon={LocateFixed}
           label={t('common.recentre')}
-          onPress={() => setFollowing(true)}
+          onPress={() => setPannedFrom(null)}
           style={[styles.recentre, { top }]}
         />
       )}
@@ -65,7 +68,7 @@ export function MapPage({ map, children, footer }: MapPageProps) {
           onLayout={event => setSheetHeight(event.nativeEvent.layout.height)}
           style={[
             styles.sheet,
-            { backgroundColor: colors.card, paddingBottom: insets.bottom },
+            { backgroundColor: colors.ground, paddingBottom: insets.bottom },
           ]}
         >
           <ScrollView

@@ -1,1 +1,52 @@
-export const geofences = {};
+// Geofences and their editor.
+
+export const geofences = {
+  add: 'Add a geofence',
+  count: '{{used}} of {{max}}',
+  full: 'That is the most a vehicle can have. Delete one to add another.',
+  empty: {
+    title: 'No geofences yet',
+    text: 'Draw a circle on the map, and hear when the vehicle leaves or enters it.',
+  },
+  guard: {
+    title: 'Guard this spot',
+    place: 'Alerts you if it goes 100 m from here',
+    move: 'Moves “{{name}}” to where it stands now',
+    noPosition: 'The vehicle hasn’t reported a position yet',
+    done: 'This spot is guarded.',
+  },
+  alertsOn: {
+    exit: 'Alerts on exit',
+    enter: 'Alerts on entry',
+    both: 'Alerts on exit and entry',
+  },
+  inside: 'Vehicle inside',
+  outside: 'Vehicle outside',
+  off: 'Off',
+  hoursRange: '{{from}}–{{to}}',
+  editor: {
+    newTitle: 'New geofence',
+    editTitle: 'Edit geofence',
+    hint: 'Tap the map, or hold and drag the pin.',
+    pin: 'Centre of the geofence',
+    name: 'Name',
+    namePlaceholder: 'Dorm, library, campus…',
+    nameMissing: 'Give it a name. Alerts will use it.',
+    radius: 'Radius',
+    alertOn: 'Alert me',
+    choices: { exit: 'On exit', enter: 'On entry', both: 'Both' },
+    onlyWhileLocked: 'Only while locked',
+    onlyWhileLockedDetail: 'Your own rides raise no alert',
+    hours: 'Only at certain hours',
+    hoursDetail: 'Overnight, for example',
+    from: 'From',
+    to: 'Until',
+    sameTimes: 'Choose an end that differs from the start.',
+    delete: 'Delete',
+    confirmDelete: {
+      title: 'Delete “{{name}}”?',
+      message: 'It will raise no more alerts. Past ones stay in your list.',
+      confirmLabel: 'Delete',
+    },
+  },
+};

@@ -7,6 +7,7 @@ import {
   isBindingCode,
   NICKNAME_MAX_LENGTH,
 } from '@kickstand/shared';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -15,14 +16,13 @@ import { ErrorBanner } from '../../components/ErrorBanner';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import type { ScreenProps } from '../../navigation/types';
 import { useBindVehicleMutation } from '../../services/api/vehicles';
 
-export function BindScreen({ navigation }: ScreenProps<'Bind'>) {
+export function BindScreen() {
   const { t } = useTranslation();
   const [bindVehicle, binding] = useBindVehicleMutation();
   const [typed, setTyped] = useState({ vin: '', code: '', nickname: '' });
-  const allowLeaving = useDiscardGuard(Object.values(typed).some(Boolean));
+  const leave = useDiscardGuard(Object.values(typed).some(Boolean));
 
   const vin = cleanCode(typed.vin);
   const code = cleanCode(typed.code);
@@ -45,9 +45,7 @@ export function BindScreen({ navigation }: ScreenProps<'Bind'>) {
       code,
       nickname: nickname || undefined,
     });
-    if (error) return;
-    allowLeaving();
-    navigation.popTo('Tabs', { screen: 'Home' });
+    if (!error) leave(StackActions.popTo('Tabs', { screen: 'Home' }));
   }
 
   return (

@@ -2,6 +2,8 @@
 
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
+import { useControl } from '../../hooks/useControl';
+import { joinFacts } from '../../i18n/format';
 import type { VehicleScreenProps } from '../../navigation/withVehicle';
 import { lockWord } from '../home/lockWord';
 import { ChannelControls } from './ChannelControls';
@@ -10,15 +12,17 @@ import { RecentActivity } from './RecentActivity';
 
 export function ControlSheet({ vehicle }: VehicleScreenProps<'Controls'>) {
   const { t } = useTranslation();
+  const { run } = useControl(vehicle);
+
   return (
     <Sheet
       tall
+      footer={run?.outcome && <CommandResult vehicle={vehicle} />}
       title={t('titles.Controls')}
-      subtitle={`${t(`home.${lockWord(vehicle)}`)} · ${vehicle.nickname}`}
+      subtitle={joinFacts([t(`home.${lockWord(vehicle)}`), vehicle.nickname])}
     >
       <ChannelControls vehicle={vehicle} channel="cloud" />
       <ChannelControls vehicle={vehicle} channel="bluetooth" />
-      <CommandResult vehicle={vehicle} />
       <RecentActivity vehicle={vehicle} />
     </Sheet>
   );

@@ -1,13 +1,13 @@
 // Who did what, when and how. Commands still queued on this phone come first.
 
 import { isFinal, type Command, type Vehicle } from '@kickstand/shared';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useNow } from '../../hooks/useNow';
+import { useRefetchOnChange } from '../../hooks/useRefetchOnChange';
 import { useAppSelector } from '../../hooks/useStore';
-import { formatDayAndTime } from '../../i18n/format';
+import { formatDayAndTime, joinFacts } from '../../i18n/format';
 import { useGetRecentCommandsQuery } from '../../services/api/commands';
 import { selectUser } from '../../store/profile';
 import { selectQueue, type QueuedRecord } from '../../store/queue';
@@ -30,7 +30,7 @@ export function RecentActivity({ vehicle }: RecentActivityProps) {
   const placeholder = data ? t('control.activity.empty') : t('common.loading');
 
   // Another member may have caused the change.
-  useEffect(() => void refetch(), [vehicle.lockChangedAt, refetch]);
+  useRefetchOnChange(refetch, vehicle.lockChangedAt);
 
   return (
     <Section title={t('control.activity.title')}>
@@ -74,7 +74,7 @@ function Entry({ entry }: { entry: Command | QueuedRecord }) {
     <Row
       icon={COMMAND_ICONS[entry.type]}
       title={t(`control.activity.${result}.${entry.type}`, { name })}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinFacts(details)}
     />
   );
 }

@@ -1,17 +1,16 @@
 // The vehicle and the phone on a map, with the walk between them.
 
-import { haversineM, positionOf, type LatLng } from '@kickstand/shared';
+import { haversineM, positionOf } from '@kickstand/shared';
 import Moped from 'lucide-react-native/icons/moped';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { MapPage } from '../../components/map/MapPage';
-import { MapPin } from '../../components/map/MapPin';
-import type { MapLine, MapMarker } from '../../device/mapView';
+import { markerAt } from '../../components/map/markerAt';
+import type { MapLine } from '../../device/mapView';
 import { useNow } from '../../hooks/useNow';
 import { formatAge, formatDistance } from '../../i18n/format';
 import type { VehicleScreenProps } from '../../navigation/withVehicle';
@@ -37,24 +36,26 @@ export function FindScreen({ vehicle, route }: VehicleScreenProps<'Find'>) {
 
   const lines = ends && walk ? [walkLine(ends, walk, colors.accent)] : [];
   const markers = [
-    ...marker(
-      'alert',
-      positionOf(alert ?? {}),
-      t('find.alertSpot'),
-      <MapPin small icon={TriangleAlert} color="danger" />
-    ),
-    ...marker(
-      'phone',
-      from,
-      t('find.you'),
-      <MapPin small icon={PersonStanding} color="accent" />
-    ),
-    ...marker(
-      'vehicle',
-      to,
-      vehicle.nickname,
-      <MapPin icon={Moped} color="text" />
-    ),
+    ...markerAt(positionOf(alert ?? {}), {
+      id: 'alert',
+      label: t('find.alertSpot'),
+      icon: TriangleAlert,
+      color: 'danger',
+      small: true,
+    }),
+    ...markerAt(from, {
+      id: 'phone',
+      label: t('find.you'),
+      icon: PersonStanding,
+      color: 'accent',
+      small: true,
+    }),
+    ...markerAt(to, {
+      id: 'vehicle',
+      label: vehicle.nickname,
+      icon: Moped,
+      color: 'text',
+    }),
   ];
   const frame = [
     ...markers.map(({ position }) => position),
@@ -91,15 +92,6 @@ export function FindScreen({ vehicle, route }: VehicleScreenProps<'Find'>) {
       <ConnectionBanner />
     </MapPage>
   );
-}
-
-function marker(
-  id: string,
-  position: LatLng | null,
-  label: string,
-  view: ReactElement
-): MapMarker[] {
-  return position ? [{ id, position, label, view }] : [];
 }
 
 function walkLine(

@@ -1,59 +1,45 @@
 // The Home tab: the selected vehicle, or the way to a first one.
 
 import { useNavigation } from '@react-navigation/native';
-import Moped from 'lucide-react-native/icons/moped';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConnectionBanner } from '../../components/ConnectionBanner';
-import { EmptyState } from '../../components/EmptyState';
-import { NotLoaded } from '../../components/NotLoaded';
 import { Screen } from '../../components/Screen';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import { useGetVehiclesQuery } from '../../services/api/vehicles';
+import { refreshVehicles } from '../../services/refresh';
 import { selectShownVehicle, selectVehiclesLoaded } from '../../store/garage';
 import { arrived } from '../../store/session';
+import { NoVehicles } from '../vehicles/NoVehicles';
 import { LockBar } from './LockBar';
 import { VehicleOverview } from './VehicleOverview';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const query = useGetVehiclesQuery(undefined, {
-    selectFromResult: ({ error }) => ({ error }),
-  });
+  const runtime = useRuntime();
   const vehicle = useAppSelector(selectShownVehicle);
-  const loaded = useAppSelector(selectVehiclesLoaded);
-  const arriving = useAppSelector(state => state.session.arriving);
-
-  useEffect(() => {
-    if (!arriving || !loaded) return;
-    dispatch(arrived());
-    if (!vehicle) navigation.navigate('Bind');
-  }, [arriving, loaded, vehicle, dispatch, navigation]);
+  useBindAfterSignIn(vehicle === undefined);
+  if (!vehicle) return <NoVehicles />;
 
   return (
     <Screen
       testID="home"
-      onRefresh={query.refetch}
-      footer={vehicle && <LockBar vehicle={vehicle} />}
+      onRefresh={() => refreshVehicles(runtime)}
+      footer={<LockBar vehicle={vehicle} />}
     >
-      {vehicle && <VehicleOverview vehicle={vehicle} />}
-      {!loaded && <NotLoaded query={query} />}
-      {loaded && !vehicle && (
-        <>
-          <ConnectionBanner />
-          <EmptyState
-            icon={Moped}
-            title={t('home.empty.title')}
-            text={t('home.empty.text')}
-            action={{
-              label: t('home.bind'),
-              onPress: () => navigation.navigate('Bind'),
-            }}
-          />
-        </>
-      )}
+      <VehicleOverview vehicle={vehicle} />
     </Screen>
   );
+}
+
+/** Opens Bind over Home, once, when someone signs in and has no vehicle. */
+function useBindAfterSignIn(hasNoVehicle: boolean) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const justLoaded = useAppSelector(
+    state => state.session.arriving && selectVehiclesLoaded(state)
+  );
+
+  useEffect(() => {
+    if (!justLoaded) return;
+    dispatch(arrived());
+    if (hasNoVehicle) navigation.navigate('Bind');
+  }, [justLoaded, hasNoVehicle, dispatch, navigation]);
 }

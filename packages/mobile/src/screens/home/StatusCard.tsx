@@ -8,8 +8,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { HeroCard } from '../../components/HeroCard';
+import { HeroFigure } from '../../components/HeroFigure';
 import { Icon } from '../../components/Icon';
-import { useDevice } from '../../hooks/useRuntime';
 import { formatKm } from '../../i18n/format';
 import { radius, size, spacing } from '../../theme/theme';
 import { useColors } from '../../theme/useColors';
@@ -28,13 +29,13 @@ interface StatusCardProps {
 }
 
 export function StatusCard({ vehicle }: StatusCardProps) {
+  const { odometerKm, rangeKm } = vehicle;
   const { t } = useTranslation();
   const colors = useColors();
-  const { GradientView } = useDevice();
   const lock = lockWord(vehicle);
 
   return (
-    <GradientView colors={[colors.heroFrom, colors.heroTo]} style={styles.card}>
+    <HeroCard>
       <View style={[styles.apart, styles.wraps]}>
         <View style={styles.together}>
           <Icon {...LOCK_ICONS[lock]} />
@@ -56,33 +57,23 @@ export function StatusCard({ vehicle }: StatusCardProps) {
         <BatteryArc percent={vehicle.batteryPct} />
       </View>
       <View style={[styles.apart, styles.wraps]}>
-        <View accessible>
-          <AppText variant="strong" color="onHero">
-            {vehicle.odometerKm === null
-              ? t('units.unknown')
-              : formatKm(vehicle.odometerKm)}
-          </AppText>
-          <AppText variant="note" color="onHeroMuted">
-            {t('home.odometer')}
-          </AppText>
-        </View>
-        <View accessible style={styles.range}>
-          <AppText variant="strong" color="onHero">
-            {vehicle.rangeKm === null
-              ? t('units.unknown')
-              : formatKm(vehicle.rangeKm, 0)}
-          </AppText>
-          <AppText variant="note" color="onHeroMuted">
-            {t('home.range')}
-          </AppText>
-        </View>
+        <HeroFigure
+          name={t('home.odometer')}
+          value={
+            odometerKm === null ? t('units.unknown') : formatKm(odometerKm)
+          }
+        />
+        <HeroFigure
+          name={t('home.range')}
+          value={rangeKm === null ? t('units.unknown') : formatKm(rangeKm, 0)}
+          style={styles.range}
+        />
       </View>
-    </GradientView>
+    </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.s, padding: spacing.l, borderRadius: radius.xl },
   apart: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -16,6 +16,8 @@ export const authApi = api.injectEndpoints({
     }),
     signOutOthers: build.mutation<void, void>({
       query: () => ({ url: '/auth/sign-out-others', method: 'POST' }),
+      // Each vehicle's key changes too.
+      invalidatesTags: ['Vehicles'],
     }),
   }),
 });

@@ -6,7 +6,14 @@ import { request } from './request';
 
 export const api = createApi({
   baseQuery: request,
-  tagTypes: ['Alerts', 'Commands', 'Geofences', 'Members', 'Notifications'],
+  tagTypes: [
+    'Alerts',
+    'Commands',
+    'Geofences',
+    'Members',
+    'Notifications',
+    'Vehicles',
+  ],
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

@@ -19,7 +19,6 @@ export const campusApi = api.injectEndpoints({
   endpoints: build => ({
     getCampus: build.query<CampusInfo, void>({
       query: () => '/campus',
-      keepUnusedDataFor: Infinity,
     }),
     getWalk: build.query<Walk, RouteEnds>({
       query: ({ from, to }) => `/route?from=${asParam(from)}&to=${asParam(to)}`,
@@ -34,4 +33,4 @@ export const campusApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetWalkQuery } = campusApi;
+export const { useGetCampusQuery, useGetWalkQuery } = campusApi;

@@ -8,13 +8,14 @@ export const vehiclesApi = api.injectEndpoints({
   endpoints: build => ({
     getVehicles: build.query<Vehicle[], void>({
       query: () => '/vehicles',
-      keepUnusedDataFor: Infinity,
+      providesTags: ['Vehicles'],
     }),
     bindVehicle: build.mutation<
       Vehicle,
       { vin: string; code: string; nickname?: string }
     >({
       query: body => ({ url: '/vehicles/bind', method: 'POST', body }),
+      invalidatesTags: ['Vehicles'],
     }),
     updateVehicle: build.mutation<Vehicle, { id: string } & VehicleChanges>({
       query: ({ id, ...body }) => ({
@@ -22,6 +23,7 @@ export const vehiclesApi = api.injectEndpoints({
         method: 'PATCH',
         body,
       }),
+      invalidatesTags: ['Vehicles'],
     }),
     updateMembership: build.mutation<
       Vehicle,
@@ -32,12 +34,15 @@ export const vehiclesApi = api.injectEndpoints({
         method: 'PATCH',
         body,
       }),
+      invalidatesTags: ['Vehicles'],
     }),
     unbindVehicle: build.mutation<void, string>({
       query: id => ({ url: `/vehicles/${id}`, method: 'DELETE' }),
+      invalidatesTags: ['Vehicles'],
     }),
     leaveVehicle: build.mutation<void, string>({
       query: id => ({ url: `/vehicles/${id}/membership`, method: 'DELETE' }),
+      invalidatesTags: ['Vehicles'],
     }),
     // A mutation, so that the key need never rest in the store.
     fetchKey: build.mutation<PhoneKey, string>({

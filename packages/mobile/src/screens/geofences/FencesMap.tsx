@@ -1,0 +1,46 @@
+// All of a vehicle's fences on a small map.
+
+import { positionOf, type Geofence, type Vehicle } from '@kickstand/shared';
+import Moped from 'lucide-react-native/icons/moped';
+import { StyleSheet, View } from 'react-native';
+import { CampusMap } from '../../components/map/CampusMap';
+import { markerAt } from '../../components/map/markerAt';
+import { radius, size } from '../../theme/theme';
+import { useColors } from '../../theme/useColors';
+import { circleOf, cornersOf } from './fenceShapes';
+
+interface FencesMapProps {
+  vehicle: Vehicle;
+  fences: Geofence[];
+}
+
+export function FencesMap({ vehicle, fences }: FencesMapProps) {
+  const colors = useColors();
+  const circles = fences.map(fence => circleOf(fence.id, fence, colors));
+  const markers = markerAt(positionOf(vehicle), {
+    id: 'vehicle',
+    label: vehicle.nickname,
+    icon: Moped,
+    color: 'text',
+    small: true,
+  });
+  const frame = [
+    ...circles.flatMap(cornersOf),
+    ...markers.map(({ position }) => position),
+  ];
+
+  return (
+    <View style={styles.map}>
+      <CampusMap
+        frame={frame}
+        circles={circles}
+        markers={markers}
+        interactive={false}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: size.smallMap, borderRadius: radius.l, overflow: 'hidden' },
+});
