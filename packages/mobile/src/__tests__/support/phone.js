@@ -1,13 +1,17 @@
 // A stand-in phone with the real app on it.
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { createStandInDevice } from '../../../../../dev/phone/standInDevice';
 import { App } from '../../../App';
 import { createRuntime } from '../../runtime';
 import { beginSession } from '../../services/session';
 import { TestMap } from './TestMap';
 import { settle, stopAfterTest, trackRequest } from './world';
+
+const TimePicker = ({ label, time, onChange }) => (
+  <TextInput aria-label={label} value={time} onChangeText={onChange} />
+);
 
 /** `setup` is that of `createStandInDevice`. The app is not yet running. */
 export function aPhone(server, setup) {
@@ -22,6 +26,7 @@ export function aPhone(server, setup) {
       network: { ...network, fetch },
       GradientView: View,
       MapView: TestMap,
+      TimePicker,
     },
     runtime: null,
     /** Such as "GET /vehicles". */
@@ -99,3 +104,12 @@ export async function toggle(name, on) {
   const control = await screen.findByRole('switch', { name });
   await settle(() => fireEvent(control, 'valueChange', on));
 }
+
+/** Null when there is none on screen. */
+export const button = name => screen.queryByRole('button', { name });
+
+/** What the map on top has been told to draw. */
+export const map = () => screen.getByTestId('map').props;
+
+/** Everything that the phone has stored, as one text to search. */
+export const everythingOn = phone => JSON.stringify(phone.disk);

@@ -99,3 +99,15 @@ export function pass({ clock }, ms, stepMs = 100) {
     }
   });
 }
+
+/** Reads from the server while the app goes on beside it. */
+export async function read(user, path) {
+  let answer;
+  await settle(async () => (answer = await user.get(path)));
+  return answer.body;
+}
+
+/** What the server has on record for a vehicle, newest first. */
+export async function commandsOf({ owner, path }) {
+  return (await read(owner, `${path}/commands`)).items;
+}

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { aSignedInPhone, openApp, tap } from '../../../__tests__/support/phone';
+import {
+  aSignedInPhone,
+  button,
+  openApp,
+  tap,
+} from '../../../__tests__/support/phone';
 import {
   aModule,
   aRider,
@@ -17,8 +22,6 @@ const PHONE_OFFLINE = 'You’re offline – showing last known state';
 
 let server;
 beforeEach(async () => (server = await aServer()));
-
-const button = name => screen.queryByRole('button', { name });
 
 async function aSilentVehicle(silentMs) {
   const vehicle = await aVehicle(server, { locked: false });
