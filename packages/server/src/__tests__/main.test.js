@@ -1,5 +1,5 @@
 import { writeFileSync } from 'node:fs';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { bind } from './support/bind';
 import { RACK } from './support/builders';
 import { aCommand } from './support/commands';
@@ -46,7 +46,7 @@ async function signIn(url, mails) {
   return httpClient(url, (await visitor.signIn()).body.token);
 }
 
-function reportUnlocked(url) {
+function report(url, changes) {
   return httpClient(url, MODULE.deviceToken).post('/gateway/status', {
     deviceId: MODULE.deviceId,
     ts: Date.now(),
@@ -56,18 +56,27 @@ function reportUnlocked(url) {
     locked: false,
     armed: false,
     ...RACK,
+    ...changes,
   });
 }
 
-test('a rider signs in, binds, locks and finds the way on a production server', async () => {
+async function aServerWithAVehicle() {
   const { env, mails } = await anInstallation();
   await importModule(env);
   const server = await startProduction(env);
-  const link = await connectModule(server, MODULE);
-
   const owner = await signIn(server.url, mails);
   const path = `/vehicles/${(await bind(owner, MODULE)).body.id}`;
-  await reportUnlocked(server.url);
+  await report(server.url);
+
+  const startAgain = () =>
+    startProduction({ ...env, PORT: new URL(server.url).port });
+  return { server, owner, path, startAgain };
+}
+
+test('a rider signs in, binds, locks and finds the way on a production server', async () => {
+  const { server, owner, path } = await aServerWithAVehicle();
+  const link = await connectModule(server, MODULE);
+
   await link.obey(await aCommand({ owner, path }, 'lock'));
   const { lat, lng, locked, armed } = (await owner.get(path)).body;
   const route = await owner.get(
@@ -79,6 +88,30 @@ test('a rider signs in, binds, locks and finds the way on a production server', 
   expect(await server.stop('SIGTERM')).toEqual({
     exitCode: 0,
     logged: ['listening', 'stopped'],
+  });
+});
+
+describe('killed with SIGKILL', () => {
+  test('it keeps the status that it had just acknowledged', async () => {
+    const { server, owner, path, startAgain } = await aServerWithAVehicle();
+    await report(server.url, { odometerKm: 101 });
+
+    await server.stop('SIGKILL');
+    await startAgain();
+
+    expect((await owner.get(path)).body.odometerKm).toBe(101);
+  });
+
+  test('it alerts once for a status that the module sends again', async () => {
+    const { server, owner, startAgain } = await aServerWithAVehicle();
+    const runningLow = { ts: Date.now(), batteryPct: 10 };
+    await report(server.url, runningLow);
+
+    await server.stop('SIGKILL');
+    await startAgain();
+    await report(server.url, runningLow);
+
+    expect((await owner.get('/alerts')).body.items).toHaveLength(1);
   });
 });
 

@@ -23,6 +23,8 @@ export function openDatabase(file: string): Db {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // 64 MB holds the statuses and fences of 10,000 vehicles.
+  sqlite.pragma('cache_size = -64000');
 
   const statements = new Map<string, Database.Statement>();
   function prepared<Row>(sql: string) {

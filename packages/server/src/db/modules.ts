@@ -78,3 +78,16 @@ export function raiseKeyEpoch(db: Db, deviceId: string): void {
     deviceId
   );
 }
+
+export function markUnbound(db: Db, deviceId: string, at: number): void {
+  db.run('UPDATE modules SET unboundAt = ? WHERE deviceId = ?', at, deviceId);
+}
+
+export function wasUnboundAfter(db: Db, deviceId: string, at: number): boolean {
+  const row = db.get(
+    'SELECT 1 FROM modules WHERE deviceId = ? AND unboundAt > ?',
+    deviceId,
+    at
+  );
+  return row !== undefined;
+}

@@ -14,6 +14,10 @@ export interface BoundVehicle {
 
 type VehicleRow = Stored<BoundVehicle>;
 
+const SELECT_VEHICLES = `
+  SELECT id, deviceId, nickname, lostMode, alarmSensitivity, createdAt
+  FROM vehicles`;
+
 const fromRow = (row: VehicleRow): BoundVehicle => ({
   ...row,
   lostMode: row.lostMode === 1,
@@ -31,7 +35,7 @@ export function insertVehicle(
 }
 
 export function findVehicle(db: Db, id: string): BoundVehicle | undefined {
-  const row = db.get<VehicleRow>('SELECT * FROM vehicles WHERE id = ?', id);
+  const row = db.get<VehicleRow>(`${SELECT_VEHICLES} WHERE id = ?`, id);
   return row && fromRow(row);
 }
 
@@ -40,7 +44,7 @@ export function findVehicleByDevice(
   deviceId: string
 ): BoundVehicle | undefined {
   const row = db.get<VehicleRow>(
-    'SELECT * FROM vehicles WHERE deviceId = ?',
+    `${SELECT_VEHICLES} WHERE deviceId = ?`,
     deviceId
   );
   return row && fromRow(row);

@@ -12,15 +12,14 @@ export function alertOffline(ctx: Context): void {
 
   db.transaction(() => {
     for (const outage of listUnalertedOutages(db, at - DAY_MS)) {
-      const { vehicleId } = outage;
-      updateRuleMemory(db, vehicleId, memory => {
+      updateRuleMemory(db, outage.deviceId, (memory, vehicle) => {
         memory.offlineAlerted = true;
-      });
-      raiseAlert(ctx, {
-        vehicleId,
-        type: 'offline',
-        at,
-        position: positionOf(outage),
+        raiseAlert(ctx, {
+          vehicleId: vehicle.id,
+          type: 'offline',
+          at,
+          position: positionOf(outage),
+        });
       });
     }
   });

@@ -1,7 +1,7 @@
 // `release VIN`: unbinds a vehicle whose owner cannot.
 
 import { EventEmitter } from 'node:events';
-import { cleanCode } from '@kickstand/shared';
+import { cleanCode, systemClock } from '@kickstand/shared';
 import { Command } from 'commander';
 import { existingDatabaseFile } from '../config/databaseFile';
 import type { ServerEvents } from '../context';
@@ -40,6 +40,9 @@ function release(db: Db, vin: string, { evenIfLost }: Options): string {
   }
 
   const events = new EventEmitter<ServerEvents>();
-  unbindVehicle({ db, events }, { ...vehicle, lostMode: false });
+  unbindVehicle(
+    { db, clock: systemClock, events },
+    { ...vehicle, lostMode: false }
+  );
   return `Released ${vin}. It can be bound again.`;
 }

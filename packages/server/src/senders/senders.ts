@@ -20,20 +20,13 @@ export interface Senders {
   sms?: Sender;
 }
 
-export function senderFor(
-  senders: Senders,
-  contact: string
-): Sender | undefined {
-  return isEmail(contact) ? senders.mail : senders.sms;
-}
-
 /** Rejects once the time is up, however slowly the other end is answering. */
 export function sendMessage(
   { senders, clock }: Context,
   message: Message
 ): Promise<void> {
   return new Promise((resolve, reject) => {
-    const send = senderFor(senders, message.to);
+    const send = isEmail(message.to) ? senders.mail : senders.sms;
     if (!send) throw new Error('No sender is set up for this kind of contact');
 
     const cancelTimeout = clock.after(SEND_TIMEOUT_MS, () =>

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { NICKNAME_MAX_LENGTH, type Vehicle } from '@kickstand/shared';
 import type { Context } from '../context';
 import { findRole, insertMembership } from '../db/memberships';
-import { findModuleByVin, type Module } from '../db/modules';
+import { findModuleByVin, markUnbound, type Module } from '../db/modules';
 import { forgetPosition } from '../db/statuses';
 import {
   deleteVehicle,
@@ -91,7 +91,7 @@ function requireMatchingCode(
 }
 
 export function unbindVehicle(
-  ctx: Pick<Context, 'db' | 'events'>,
+  ctx: Pick<Context, 'db' | 'clock' | 'events'>,
   vehicle: BoundVehicle
 ): void {
   // The binding code is printed on the module, where a thief can read it.
@@ -105,5 +105,6 @@ export function unbindVehicle(
   withNewKeys(ctx, [vehicle], () => {
     deleteVehicle(ctx.db, vehicle.id);
     forgetPosition(ctx.db, vehicle.deviceId);
+    markUnbound(ctx.db, vehicle.deviceId, ctx.clock.now());
   });
 }

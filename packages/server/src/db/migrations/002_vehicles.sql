@@ -9,8 +9,10 @@ CREATE TABLE modules (
   model TEXT NOT NULL,
   keyEpoch INTEGER NOT NULL DEFAULT 1,
   settingsVersion INTEGER NOT NULL DEFAULT 1,
-  appliedSettingsVersion INTEGER NOT NULL DEFAULT 0
-) STRICT;
+  appliedSettingsVersion INTEGER NOT NULL DEFAULT 0,
+  -- When its last owner gave it up, or 0.
+  unboundAt INTEGER NOT NULL DEFAULT 0
+) STRICT, WITHOUT ROWID;
 
 -- One ownership of a module. Unbinding deletes the row and all that hangs on it.
 CREATE TABLE vehicles (
@@ -20,6 +22,8 @@ CREATE TABLE vehicles (
   lostMode INTEGER NOT NULL DEFAULT 0,
   alarmSensitivity TEXT NOT NULL DEFAULT 'medium'
     CHECK (alarmSensitivity IN ('low', 'medium', 'high')),
+  -- JSON: what the steps of ingest remember between statuses.
+  ruleMemory TEXT NOT NULL DEFAULT '{}',
   createdAt INTEGER NOT NULL
 ) STRICT;
 

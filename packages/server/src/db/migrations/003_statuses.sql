@@ -17,9 +17,3 @@ CREATE TABLE statuses (
   lng REAL,
   positionAt INTEGER
 ) STRICT, WITHOUT ROWID;
-
--- What the alert rules remember about a vehicle between statuses, as JSON.
-CREATE TABLE ruleMemories (
-  vehicleId TEXT PRIMARY KEY REFERENCES vehicles ON DELETE CASCADE,
-  memory TEXT NOT NULL
-) STRICT, WITHOUT ROWID;

@@ -1,12 +1,3 @@
--- The start of a ride whose vehicle has not been locked yet.
-CREATE TABLE openTrips (
-  vehicleId TEXT PRIMARY KEY REFERENCES vehicles ON DELETE CASCADE,
-  startAt INTEGER NOT NULL,
-  startOdometerKm REAL NOT NULL,
-  startLat REAL,
-  startLng REAL
-) STRICT, WITHOUT ROWID;
-
 -- A trip belongs to its rider, and outlives the vehicle's binding.
 CREATE TABLE trips (
   seq INTEGER PRIMARY KEY,

@@ -20,7 +20,7 @@ import {
 } from '../../services/commandOutcomes';
 import type { SocketEndpoint } from '../../sockets';
 import { MINUTE_MS } from '../../time';
-import { identifyModule } from '../identifyModule';
+import { moduleIdentifier } from '../moduleIdentifier';
 import { createConnections } from './connections';
 import { createDeadlines } from './deadlines';
 import { parseUpMessage } from './upMessage';
@@ -34,6 +34,7 @@ export interface CommandLink extends SocketEndpoint {
 
 export function startCommandLink(ctx: Context): CommandLink {
   const { db, clock, events, logger } = ctx;
+  const identify = moduleIdentifier(db);
   const connections = createConnections();
   const deadlines = createDeadlines(clock);
   let stopped = false;
@@ -42,6 +43,7 @@ export function startCommandLink(ctx: Context): CommandLink {
     if (stopped) return timeOutAll();
     deadlines.set(deviceId, () =>
       logFailure(() => {
+        connections.recallUnread(deviceId);
         finishCommand(db, commandId, TIMED_OUT, clock.now());
         deadlines.clear(deviceId);
       })
@@ -113,9 +115,9 @@ export function startCommandLink(ctx: Context): CommandLink {
     relay,
     whenIdle: deadlines.whenCleared,
     admit(request) {
-      const deviceId = identifyModule(ctx, request);
+      const deviceId = identify(request);
       return socket => {
-        connections.replace(deviceId, socket);
+        connections.replace(deviceId, socket, request.socket);
         socket.on('message', (data: Buffer) =>
           logFailure(() => receive(deviceId, data.toString()))
         );

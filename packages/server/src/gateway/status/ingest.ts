@@ -2,9 +2,9 @@
 
 import { positionOf, type StatusMessage } from '@kickstand/shared';
 import type { Context } from '../../context';
+import { wasUnboundAfter } from '../../db/modules';
 import { updateRuleMemory } from '../../db/ruleMemories';
 import { findStatus, saveStatus } from '../../db/statuses';
-import { findVehicleByDevice } from '../../db/vehicles';
 import { nextStatus } from './nextStatus';
 import { isNews, timeOf } from './ordering';
 import type { Step } from './step';
@@ -31,19 +31,20 @@ export function ingest(ctx: Context, batch: StatusMessage[]): void {
   const now = clock.now();
 
   for (const [index, message] of batch.entries()) {
+    const { deviceId, ts } = message;
     const at = timeOf(batch, index, now);
-    const previous = findStatus(db, message.deviceId);
-    if (previous && !isNews(previous, { ts: message.ts, at, now })) continue;
+    // A backlog may hold the last owner's rides and whereabouts.
+    if (wasUnboundAfter(db, deviceId, at)) continue;
+
+    const previous = findStatus(db, deviceId);
+    if (previous && !isNews(previous, { ts, at, now })) continue;
 
     const status = nextStatus(previous, message, at);
     saveStatus(db, status);
 
-    const vehicle = findVehicleByDevice(db, message.deviceId);
-    if (!vehicle) continue;
-
     const fix = positionOf(message);
     const position = positionOf(status);
-    updateRuleMemory(db, vehicle.id, memory => {
+    updateRuleMemory(db, deviceId, (memory, vehicle) => {
       const report = {
         vehicle,
         message,

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { parseInput } from '../../parseInput';
 
 const EARLIEST_TS = Date.UTC(2020, 0, 1);
+const MAX_KM = 10_000_000;
 
 const message = z.object({
   deviceId: z.string(),
@@ -12,8 +13,8 @@ const message = z.object({
     .int('Must be a whole number of epoch milliseconds')
     .min(EARLIEST_TS, 'Is before 2020: send epoch milliseconds, not seconds'),
   batteryPct: z.number().min(0).max(100),
-  rangeKm: z.number().min(0),
-  odometerKm: z.number().min(0),
+  rangeKm: z.number().min(0).max(MAX_KM),
+  odometerKm: z.number().min(0).max(MAX_KM),
   locked: z.boolean(),
   armed: z.boolean(),
   lat: z.number().min(-90).max(90).nullish(),

@@ -4,17 +4,18 @@ import express, { Router } from 'express';
 import type { Context } from '../../context';
 import { groupCommits } from '../../db/groupCommits';
 import { Refusal } from '../../refusal';
-import { identifyModule } from '../identifyModule';
+import { moduleIdentifier } from '../moduleIdentifier';
 import { ingest } from './ingest';
 import { parseStatuses } from './parseStatuses';
 
 export function statusRoutes(ctx: Context): Router {
+  const identify = moduleIdentifier(ctx.db);
   const commit = groupCommits(ctx.db);
 
   return Router().post(
     '/gateway/status',
     (req, res, next) => {
-      res.locals.deviceId = identifyModule(ctx, req);
+      res.locals.deviceId = identify(req);
       next();
     },
     // A modem's HTTP stack may label the body as anything.

@@ -3,12 +3,11 @@
 
 import type { LatLng, StatusMessage } from '@kickstand/shared';
 import type { Context } from '../../context';
-import type { RuleMemory } from '../../db/ruleMemories';
+import type { RuleMemory, WatchedVehicle } from '../../db/ruleMemories';
 import type { Status } from '../../db/statuses';
-import type { BoundVehicle } from '../../db/vehicles';
 
 export interface Report {
-  vehicle: BoundVehicle;
+  vehicle: WatchedVehicle;
   /** As the module sent it. Its time is `at`, not `ts`. */
   message: StatusMessage;
   /** Never in the future, and never before the previous report's. */

@@ -55,6 +55,24 @@ test('the next owner sees nothing of the last', async ({ server }) => {
   });
 });
 
+test("a backlog from before the sale does not show the last owner's ride", async ({
+  server,
+}) => {
+  const vehicle = await aVehicle(server);
+  const { status, gateway } = vehicle.module;
+  const backlog = [
+    status({ ts: server.clock.now() + 1000, locked: false }),
+    status({ ts: server.clock.now() + 2000, odometerKm: 102 }),
+  ];
+  server.clock.skip(3000);
+  const { buyer, path } = await sell(server, vehicle);
+
+  await gateway.post('/gateway/status', backlog);
+
+  expect((await buyer.get(path)).body.lat).toBeNull();
+  expect((await buyer.get('/trips')).body.items).toEqual([]);
+});
+
 test("the next owner's key is not the last owner's", async ({ server }) => {
   const vehicle = await aVehicle(server);
   const oldKey = (await vehicle.owner.get(`${vehicle.path}/key`)).body;

@@ -5,6 +5,7 @@ import {
   aLinkedVehicle,
   readCommand,
 } from '../../../__tests__/support/commands';
+import { connectModule } from '../../../__tests__/support/moduleLink';
 import { test } from '../../../__tests__/support/test';
 
 test.for([
@@ -80,8 +81,9 @@ test('a late answer changes nothing', async ({ server }) => {
   const vehicle = await aLinkedVehicle(server);
   const command = await aCommand(vehicle, 'unlock');
   server.clock.skip(COMMAND_TIMEOUT_MS);
+  const link = await connectModule(server, vehicle.module);
 
-  await vehicle.link.obey(command);
+  await link.obey(command);
 
   expect((await readCommand(vehicle, command)).state).toBe('timed_out');
   expect((await vehicle.owner.get(vehicle.path)).body.locked).toBe(true);

@@ -149,6 +149,19 @@ test('a link that stops answering pings is dropped', async ({ server }) => {
   expect((await aCommand(vehicle, 'honk')).state).toBe('pending');
 });
 
+test('a half-open link is reset when its command times out', async ({
+  server,
+}) => {
+  const vehicle = await aVehicle(server);
+  const link = await connectModule(server, vehicle.module, { autoPong: false });
+  await aCommand(vehicle, 'unlock');
+
+  server.clock.skip(COMMAND_TIMEOUT_MS);
+
+  await link.closed;
+  expect((await aCommand(vehicle, 'honk')).state).toBe('pending');
+});
+
 test('a link that answers pings stays open', async ({ server }) => {
   const vehicle = await aLinkedVehicle(server);
   server.clock.skip(PING_INTERVAL_MS);

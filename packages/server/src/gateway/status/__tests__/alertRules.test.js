@@ -130,6 +130,16 @@ describe('an unlocked vehicle', () => {
     expect(await alertTypes(vehicle)).toEqual(['left_unlocked']);
   });
 
+  test('alerts on a report that comes a moment before the ten minutes', async ({
+    server,
+  }) => {
+    const vehicle = await aVehicle(server, UNLOCKED);
+
+    await reportEvery(4.99, server, vehicle, [UNLOCKED, UNLOCKED]);
+
+    expect(await alertTypes(vehicle)).toEqual(['left_unlocked']);
+  });
+
   test('on a long ride with short stops raises nothing', async ({ server }) => {
     const vehicle = await aVehicle(server, UNLOCKED);
 

@@ -5,12 +5,14 @@ import { findUnlocker } from '../../../services/unlocker';
 import { MINUTE_MS } from '../../../time';
 import type { Step } from '../step';
 
-const LEFT_AFTER_MS = 10 * MINUTE_MS;
+/** Or a report that comes a moment early would put it off by a whole interval. */
+const REPORT_JITTER_MS = 10_000;
+const LEFT_AFTER_MS = 10 * MINUTE_MS - REPORT_JITTER_MS;
 
 export const alertLeftUnlocked: Step = (ctx, report) => {
   const { vehicle, status, previous, at, position, memory } = report;
   if (status.locked) {
-    memory.standing = null;
+    delete memory.standing;
     return;
   }
 

@@ -10,7 +10,7 @@ const MOVED_M = 100;
 export const alertLostMoved: Step = (ctx, report) => {
   const { vehicle, message, at, position, previous, memory } = report;
   if (!vehicle.lostMode) {
-    memory.lostSpot = null;
+    delete memory.lostSpot;
     return;
   }
 

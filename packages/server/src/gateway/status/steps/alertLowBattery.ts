@@ -8,7 +8,7 @@ const RECHARGED_PCT = 20;
 
 export const alertLowBattery: Step = (ctx, report) => {
   const { vehicle, status, at, position, memory } = report;
-  if (status.batteryPct >= RECHARGED_PCT) memory.lowBatteryAlerted = false;
+  if (status.batteryPct >= RECHARGED_PCT) delete memory.lowBatteryAlerted;
   if (status.batteryPct >= LOW_BATTERY_PCT || memory.lowBatteryAlerted) return;
 
   memory.lowBatteryAlerted = true;

@@ -5,5 +5,5 @@ import { isOnline } from '@kickstand/shared';
 import type { Step } from '../step';
 
 export const endOutage: Step = ({ clock }, { at, memory }) => {
-  if (isOnline(at, clock.now())) memory.offlineAlerted = false;
+  if (isOnline(at, clock.now())) delete memory.offlineAlerted;
 };

@@ -3,12 +3,7 @@
 
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../../db/database';
-import {
-  deleteOpenTrip,
-  findOpenTrip,
-  insertOpenTrip,
-  type OpenTrip,
-} from '../../../db/openTrips';
+import type { TripStart } from '../../../db/ruleMemories';
 import { insertTrip } from '../../../db/trips';
 import { findUnlocker } from '../../../services/unlocker';
 import type { Report, Step } from '../step';
@@ -16,40 +11,34 @@ import type { Report, Step } from '../step';
 const MIN_TRIP_M = 100;
 
 export const trackTrip: Step = ({ db }, report) => {
-  const open = findOpenTrip(db, report.vehicle.id);
-  if (!open && !report.message.locked) startTrip(db, report);
-  if (open && report.message.locked) endTrip(db, open, report);
+  const { message, at, position, memory } = report;
+  if (!message.locked) {
+    memory.tripStart ??= { at, odometerKm: message.odometerKm, position };
+  } else if (memory.tripStart) {
+    endTrip(db, memory.tripStart, report);
+    delete memory.tripStart;
+  }
 };
-
-function startTrip(db: Db, { vehicle, message, at, position }: Report): void {
-  insertOpenTrip(db, {
-    vehicleId: vehicle.id,
-    startAt: at,
-    startOdometerKm: message.odometerKm,
-    startLat: position?.lat ?? null,
-    startLng: position?.lng ?? null,
-  });
-}
 
 function endTrip(
   db: Db,
-  open: OpenTrip,
+  start: TripStart,
   { vehicle, message, at, position }: Report
 ): void {
-  deleteOpenTrip(db, vehicle.id);
   // In whole metres, as 100.1 - 100 falls just short of 0.1 in floating point.
-  const distanceM = Math.round(
-    (message.odometerKm - open.startOdometerKm) * 1000
-  );
+  const distanceM = Math.round((message.odometerKm - start.odometerKm) * 1000);
   if (distanceM < MIN_TRIP_M) return;
 
   insertTrip(db, {
-    ...open,
     id: randomUUID(),
-    userId: findUnlocker(db, vehicle.id, open.startAt),
+    userId: findUnlocker(db, vehicle.id, start.at),
+    vehicleId: vehicle.id,
     vehicleName: vehicle.nickname,
+    startAt: start.at,
     endAt: at,
     distanceM,
+    startLat: start.position?.lat ?? null,
+    startLng: start.position?.lng ?? null,
     endLat: position?.lat ?? null,
     endLng: position?.lng ?? null,
   });
