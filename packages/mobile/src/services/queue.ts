@@ -1,15 +1,13 @@
 // Sends queued Bluetooth commands to the server, oldest first.
 
-import { every, type Cancel } from '@kickstand/shared';
+import type { Cancel } from '@kickstand/shared';
 import type { RootState } from '../store';
-import { selectConnectionProblem } from '../store/connection';
 import { recordSettled, selectQueue } from '../store/queue';
 import { selectSignedIn } from '../store/session';
 import { commandsApi } from './api/commands';
 import { isRefusedForGood } from './api/errors';
-import { cancelAll, during, watch, type Core } from './core';
-
-const RETRY_INTERVAL_MS = 30_000;
+import { during, type Core } from './core';
+import { keepTrying, oneAtATime } from './keepTrying';
 
 export interface QueueSync {
   /** Sends what it can now. */
@@ -23,8 +21,7 @@ const canSync = (state: RootState) =>
   selectQueue(state).length > 0;
 
 export function startQueueSync(core: Core): QueueSync {
-  const { device, store } = core;
-  let draining: Promise<void> | null = null;
+  const { store } = core;
 
   async function drain() {
     while (canSync(store.getState())) {
@@ -40,17 +37,6 @@ export function startQueueSync(core: Core): QueueSync {
     }
   }
 
-  function flush() {
-    draining ??= drain().finally(() => (draining = null));
-    return draining;
-  }
-
-  const stop = during(core, canSync, () =>
-    cancelAll(
-      watch(core, selectConnectionProblem, problem => !problem && void flush()),
-      every(device.clock, RETRY_INTERVAL_MS, () => void flush())
-    )
-  );
-
-  return { flush, stop };
+  const flush = oneAtATime(drain);
+  return { flush, stop: during(core, canSync, () => keepTrying(core, flush)) };
 }

@@ -3,11 +3,12 @@
 import {
   combineSlices,
   configureStore,
+  isAnyOf,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { api } from '../services/api/base';
 import type { ApiEnvironment } from '../services/api/request';
-import { restored, signedOut } from './actions';
+import { restored, signedIn, signedOut } from './actions';
 import { campusSlice } from './campus';
 import { clockSlice } from './clock';
 import { connectionSlice } from './connection';
@@ -44,7 +45,7 @@ function reducer(
   if (restored.match(action)) {
     return slices({ ...state, ...action.payload.saved }, action);
   }
-  if (state && signedOut.match(action)) {
+  if (state && isAnyOf(signedIn, signedOut)(action)) {
     // Whatever is not named here belongs to the account, and goes with it.
     const { clock, connection, phone, queue } = state;
     return slices({ api: state.api, clock, connection, phone, queue }, action);

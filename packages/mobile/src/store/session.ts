@@ -33,6 +33,7 @@ export const sessionSlice = createSlice({
         session.token = payload.token;
       })
       .addCase(signedIn, (session, { payload }) => {
+        session.started = true;
         session.token = payload.token;
         session.arriving = true;
       })

@@ -5,7 +5,7 @@ export const proximity = {
   explanation: {
     title: 'Unlock as you walk up?',
     message:
-      'Stand by your vehicle for 3 seconds and it unlocks, with your phone in your pocket and no internet. If you don’t ride off, it locks again after 2 minutes.\n\nKickstand needs Bluetooth for this, also in the background, and notifications to tell you of each unlock.',
+      'Stand by your vehicle for 3 seconds, phone in pocket, and it unlocks. If you don’t ride off, it locks again in 2 minutes. This uses Bluetooth in the background, and notifies you each time.',
     confirmLabel: 'Turn on',
     cancelLabel: 'Not now',
   },

@@ -41,7 +41,7 @@ export function SignalMeter({ vehicle }: SignalMeterProps) {
       accessible
       role="img"
       aria-label={`${t('proximity.meter.title')}, ${spoken}`}
-      style={[styles.meter, { backgroundColor: colors.ground }]}
+      style={[styles.meter, { backgroundColor: colors.card }]}
     >
       <View style={styles.heading}>
         <View style={styles.words}>

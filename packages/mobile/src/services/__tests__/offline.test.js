@@ -190,6 +190,19 @@ describe('keys', () => {
   });
 });
 
+test('a cache left without its session passes to no other account', async () => {
+  const vehicle = await aVehicle(server);
+  const phone = await anOfflinePhone(vehicle.owner, vehicle);
+  phone.kill();
+  await phone.device.keychain.clear();
+  await phone.startHeadless();
+  const { token, user } = aUser(server);
+
+  await settle(() => beginSession(phone.runtime, { token, user }));
+
+  expect(everythingOn(phone)).not.toContain(vehicle.id);
+});
+
 describe('what format 1 stored', () => {
   async function openOn(disk) {
     const phone = aPhone(server, { airplaneMode: true });
@@ -206,6 +219,14 @@ describe('what format 1 stored', () => {
 
     expect(screen.getByText('Blue Jay')).toBeOnTheScreen();
     expect(screen.getByText('Unlocked')).toBeOnTheScreen();
+  });
+
+  test('a toggle that was never sent opens, with its pause', async () => {
+    await openOn(savedInFormat1);
+
+    expect(
+      screen.getByText(/^Paused until .* after your lock$/)
+    ).toBeOnTheScreen();
   });
 
   test('the queue opens whole, also beside a damaged cache', async () => {

@@ -1,18 +1,17 @@
 // Tells the server how to reach this phone, and keeps trying until it knows.
 
-import { every, type Cancel } from '@kickstand/shared';
-import { selectConnectionProblem } from '../../store/connection';
+import type { Cancel } from '@kickstand/shared';
 import { selectSignedIn } from '../../store/session';
 import { notificationsApi } from '../api/notifications';
-import { cancelAll, watch, type Core } from '../core';
-
-const RETRY_INTERVAL_MS = 30_000;
+import { cancelAll, type Core } from '../core';
+import { keepTrying } from '../keepTrying';
 
 export function registerForPushes(core: Core): Cancel {
   const { device, store } = core;
   let registered = false;
 
   async function register() {
+    if (registered) return;
     const token = await device.push.register();
     const { error } = await store.dispatch(
       notificationsApi.endpoints.registerPushToken.initiate(
@@ -23,19 +22,11 @@ export function registerForPushes(core: Core): Cancel {
     if (!error) registered = true;
   }
 
-  function attempt() {
-    if (!registered) void register();
-  }
-
   async function unregister() {
     const signedOut = !selectSignedIn(store.getState());
     await device.push.unregister();
     if (signedOut) await device.notifier.clearAll();
   }
 
-  return cancelAll(
-    watch(core, selectConnectionProblem, problem => !problem && attempt()),
-    every(device.clock, RETRY_INTERVAL_MS, attempt),
-    () => void unregister()
-  );
+  return cancelAll(keepTrying(core, register), () => void unregister());
 }

@@ -37,7 +37,7 @@ export const commandsApi = api.injectEndpoints({
         method: 'POST',
         body,
       }),
-      invalidatesTags: ['Commands'],
+      invalidatesTags: saved => (saved ? ['Commands'] : []),
     }),
     getRecentCommands: build.query<Page<Command>, string>({
       query: vehicleId => `/vehicles/${vehicleId}/commands`,

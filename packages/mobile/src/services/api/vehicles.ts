@@ -34,7 +34,8 @@ export const vehiclesApi = api.injectEndpoints({
         method: 'PATCH',
         body,
       }),
-      invalidatesTags: ['Vehicles'],
+      // After a failure, a refetch that got through would set off the next try.
+      invalidatesTags: saved => (saved ? ['Vehicles'] : []),
     }),
     unbindVehicle: build.mutation<void, string>({
       query: id => ({ url: `/vehicles/${id}`, method: 'DELETE' }),

@@ -12,6 +12,7 @@ import {
   selectRadio,
   selectStatuses,
 } from '../../store/proximityStatus';
+import { selectSignedIn } from '../../store/session';
 import type { Scanner } from '../bluetooth/scanner';
 import type { Control } from '../control/control';
 import { cancelAll, during, watch, type Core } from '../core';
@@ -21,6 +22,9 @@ import { startUnlocker } from './unlocker';
 import { listenByVisiting } from './visiting';
 
 const REVIEW_INTERVAL_MS = 1000;
+
+const isWanted = (state: RootState) =>
+  selectSignedIn(state) && selectAnySwitchedOn(state);
 
 const isAllowed = (state: RootState) =>
   state.phone.permissions.bluetooth === 'granted';
@@ -52,7 +56,7 @@ export function startProximity(
     watch(core, endsPendingConnects, ended => {
       if (ended) core.store.dispatch(pendingConnectsLapsed());
     }),
-    during(core, selectAnySwitchedOn, () =>
+    during(core, isWanted, () =>
       cancelAll(
         // Held while the radio rests too: Android won't start it from a pocket.
         during(core, isAllowed, () => background.hold('proximity')),

@@ -1,16 +1,17 @@
 // The person's toggle. It takes effect on the phone at once, and the server is
 // told when it can be reached.
 
-import { every, type Cancel } from '@kickstand/shared';
+import type { Cancel } from '@kickstand/shared';
 import type { RootState } from '../../store';
-import { selectConnectionProblem } from '../../store/connection';
 import { remembered, selectUnsentChoice } from '../../store/proximity';
 import { isRefusedForGood } from '../api/errors';
 import { vehiclesApi } from '../api/vehicles';
-import { cancelAll, during, serverNow, watch, type Core } from '../core';
+import { during, serverNow, type Core } from '../core';
+import { keepTrying, oneAtATime } from '../keepTrying';
 import { afterSwitchingOn, MUST_LEAVE } from './rule/readiness';
 
-const RETRY_INTERVAL_MS = 30_000;
+const canSend = (state: RootState) =>
+  state.connection.phoneOnline && selectUnsentChoice(state) !== null;
 
 export function switchProximity(
   core: Core,
@@ -27,8 +28,7 @@ export function switchProximity(
 }
 
 export function keepTogglesSynced(core: Core): Cancel {
-  const { device, store } = core;
-  let sending: Promise<void> | null = null;
+  const { store } = core;
 
   async function sendAll(): Promise<void> {
     const choice = selectUnsentChoice(store.getState());
@@ -44,18 +44,6 @@ export function keepTogglesSynced(core: Core): Cancel {
     return sendAll();
   }
 
-  // One at a time, so that the last choice is also the last to arrive.
-  function send() {
-    sending ??= sendAll().finally(() => (sending = null));
-  }
-
-  const canSend = (state: RootState) =>
-    state.connection.phoneOnline && selectUnsentChoice(state) !== null;
-
-  return during(core, canSend, () =>
-    cancelAll(
-      watch(core, selectConnectionProblem, problem => !problem && send()),
-      every(device.clock, RETRY_INTERVAL_MS, send)
-    )
-  );
+  const send = oneAtATime(sendAll);
+  return during(core, canSend, () => keepTrying(core, send));
 }

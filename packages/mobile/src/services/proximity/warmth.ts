@@ -6,8 +6,8 @@ import { cancelAll } from '../core';
 import { addReading, type Signal } from './rule/signal';
 
 const UPDATE_INTERVAL_MS = 500;
-/** A smaller change is noise, and leaves the meter still. */
-const STEP_DB = 4;
+/** About half or twice the distance. A smaller change is mostly noise. */
+const STEP_DB = 6;
 const TREND_LASTS_MS = 4000;
 /** Readings are sparse at the edge of the range. */
 const OUT_OF_RANGE_AFTER_MS = 6000;

@@ -11,6 +11,7 @@ import {
   settle,
 } from '../../../__tests__/support/world';
 import { switchProximity } from '../toggle';
+import { suspendLikeIos } from './support/suspendLikeIos';
 
 const NIGHT = 8 * 60 * MINUTE;
 
@@ -24,13 +25,22 @@ beforeEach(async () => {
 const wait = seconds => pass(server, seconds * SECOND, 250);
 const sleep = ms => settle(() => server.clock.skip(ms));
 
-/** The toggle goes on with the vehicle in sight, and the phone is put away. */
-async function aPocketedPhone({ as = vehicle.owner, ...setup } = {}) {
+/** The toggle goes on, and the phone is put away and carried out of range. */
+async function aPocketedPhone({
+  as = vehicle.owner,
+  inSight = true,
+  ...setup
+} = {}) {
   const phone = await aSignedInPhone(server, as, {
     modules: [module],
     ...setup,
   });
-  phone.standAt(module, 20);
+  if (setup.platform === 'ios') {
+    phone.kill();
+    suspendLikeIos(phone);
+    await phone.startHeadless();
+  }
+  phone.standAt(module, inSight ? 20 : 100);
   await settle(() => switchProximity(phone.runtime, vehicle.id, true));
   phone.leave(module);
   await phone.set({ foreground: false });
@@ -155,6 +165,14 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 });
 
+test('an iPhone opens a vehicle that it had never heard while on screen', async () => {
+  const phone = await aPocketedPhone({ platform: 'ios', inSight: false });
+
+  await walkUp(phone);
+
+  expect(module.state.obeyed).toEqual(['unlock']);
+});
+
 test('an iPhone lying nearby leaves the module free most of the time, with no scan', async () => {
   const phone = await aPocketedPhone({ platform: 'ios' });
   await module.lockByHand();
@@ -177,9 +195,10 @@ test('the time that an iPhone app spent force-quit does not count as away', asyn
   await module.lockByHand();
   await sleep(NIGHT);
 
-  await phone.set({ foreground: true });
+  await phone.set({ foreground: true, radioOn: false });
   await phone.startHeadless();
   await phone.set({ foreground: false });
+  await phone.set({ radioOn: true });
   await wait(20);
 
   expect(module.state.obeyed).toEqual([]);

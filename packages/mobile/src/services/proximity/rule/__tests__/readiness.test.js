@@ -69,6 +69,17 @@ describe('after a manual lock', () => {
     expect(scene.opened).toEqual([]);
   });
 
+  test("the silence of this phone's own connection is not leaving", () => {
+    scene.sleep(5 * MINUTE);
+    scene.learn('jay', { busy: true });
+    scene.listen(12 * SECOND);
+    scene.learn('jay', { busy: false });
+
+    standBeside();
+
+    expect(scene.opened).toEqual([]);
+  });
+
   test('the radio rests out the pause once the phone has left', () => {
     scene.listen(11 * SECOND);
 
