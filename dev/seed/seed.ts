@@ -65,6 +65,6 @@ export function seed(
   return {
     shared: shared.readings,
     spare: spare.readings,
-    unbound: { batteryPct: 96, odometerKm: 0.4 },
+    unbound: { batteryPct: 96, odometerKm: 0.4, locked: false },
   };
 }
