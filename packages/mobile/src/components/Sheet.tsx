@@ -2,8 +2,11 @@
 
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
@@ -11,7 +14,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, spacing } from '../theme/theme';
+import { radius, size, spacing } from '../theme/theme';
 import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
@@ -36,7 +39,6 @@ export function Sheet({
   footer,
 }: SheetProps) {
   const { t } = useTranslation();
-  const colors = useColors();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
 
@@ -54,8 +56,8 @@ export function Sheet({
       topInset={insets.top + spacing.xxl}
       onClose={close}
       backdropComponent={Backdrop}
-      backgroundStyle={[styles.sheet, { backgroundColor: colors.ground }]}
-      handleIndicatorStyle={{ backgroundColor: colors.outline }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView>
         <View style={[styles.content, { marginBottom: insets.bottom }]}>
@@ -84,6 +86,8 @@ export function Sheet({
   );
 }
 
+// The library's own three would each be read out as a control that does nothing.
+
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
@@ -95,8 +99,28 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps) {
+  const colors = useColors();
+  const look = { backgroundColor: colors.ground, borderColor: colors.hairline };
+  return <View style={[style, styles.sheet, look, { pointerEvents }]} />;
+}
+
+function Handle(props: BottomSheetHandleProps) {
+  const colors = useColors();
+  return (
+    <BottomSheetHandle
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      accessibilityHint={null}
+      indicatorStyle={{ backgroundColor: colors.outline }}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  sheet: { borderRadius: radius.xl },
+  sheet: { borderRadius: radius.xl, borderTopWidth: size.outline },
   content: { gap: spacing.l, padding: spacing.l, paddingTop: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.m },
   titles: { flex: 1 },

@@ -16,6 +16,8 @@ import { selectVehicles } from '../../store/garage';
 import { radius, spacing } from '../../theme/theme';
 import { useColors } from '../../theme/useColors';
 
+const LONG_NAME = 16;
+
 interface VehicleHeadingProps {
   vehicle: Vehicle;
 }
@@ -30,8 +32,7 @@ export function VehicleHeading({ vehicle }: VehicleHeadingProps) {
   const name = (
     <AppText
       role="heading"
-      variant="headline"
-      numberOfLines={2}
+      variant={vehicle.nickname.length > LONG_NAME ? 'title' : 'headline'}
       style={styles.shrinks}
     >
       {vehicle.nickname}

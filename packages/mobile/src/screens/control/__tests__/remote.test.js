@@ -174,6 +174,7 @@ describe('the control sheet', () => {
     await tap(control);
 
     expect(await screen.findByText(result)).toBeOnTheScreen();
+    await settle();
     expect(vehicle.module.state.obeyed).toEqual([type]);
   });
 

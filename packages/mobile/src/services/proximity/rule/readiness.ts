@@ -38,7 +38,10 @@ export function afterHearing(
   lock: LockState,
   now: number
 ): Readiness {
-  if (!lock.locked) return MUST_LEAVE;
+  if (!lock.locked) {
+    // An advertisement can lag a moment behind a lock that is already known.
+    return now - readiness.lockedAt <= SAME_LOCK_MS ? readiness : MUST_LEAVE;
+  }
 
   const lockedAt = now - lock.secondsSinceLock * 1000;
   const isKnown =

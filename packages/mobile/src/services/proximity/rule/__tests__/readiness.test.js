@@ -14,6 +14,16 @@ describe('after a manual lock', () => {
     expect(scene.opened).toEqual([]);
   });
 
+  test("a late advertisement does not make it someone else's lock", () => {
+    scene.turn('jay', { locked: false });
+    standBeside(200);
+    scene.turn('jay', { locked: true });
+
+    standBeside();
+
+    expect(scene.status('jay').phase).toBe('pausedByMe');
+  });
+
   test('it does not unlock on a return within five minutes', () => {
     scene.listen(4 * MINUTE);
 
