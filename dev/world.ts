@@ -1,5 +1,6 @@
 // The seeded vehicles and the phone, placed on the server's campus.
 
+import { moveBy } from '@kickstand/shared';
 import type { Context } from '../packages/server/src/context';
 import { findVehicleByDevice } from '../packages/server/src/db/vehicles';
 import type { Message } from '../packages/server/src/senders/senders';
@@ -41,6 +42,19 @@ export async function startWorld(
   };
   const switches = createPhoneSwitches({ position: acrossCampus });
   const walker = createWalker(switches, clock);
+
+  // A walk within Bluetooth range moves the phone on the map too.
+  for (const { btMac, state } of Object.values(modules)) {
+    switches.watch(
+      phone => phone.signals[btMac],
+      signal => {
+        if (!signal || !('distanceM' in signal)) return;
+        switches.set({
+          position: moveBy(state.position, -signal.distanceM, 0),
+        });
+      }
+    );
+  }
 
   const panels = (): Panel[] => [
     signInPanel(outbox.at(-1)),

@@ -18,6 +18,10 @@ body {
   height: 100%;
   isolation: isolate;
 }
+/* The app's fields draw their own focus. */
+#app input {
+  outline: none;
+}
 iframe {
   display: none;
   flex: 1;

@@ -23,9 +23,9 @@ export function enrol(ctx: Context) {
   for (const module of Object.values(MODULES)) {
     registerModule(ctx.db, ctx.settings.secretKey, module);
   }
-  const ownerId = addPerson(ctx, LOGINS.owner, 'Maya Chen');
-  const riderId = addPerson(ctx, LOGINS.rider, 'Sam Okafor');
-  addPerson(ctx, LOGINS.newcomer, 'Noor');
+  const ownerId = addPerson(ctx, LOGINS.owner, 'Owner');
+  const riderId = addPerson(ctx, LOGINS.rider, 'Roommate');
+  addPerson(ctx, LOGINS.newcomer, 'Newcomer');
 
   const owner = bind(ctx, ownerId, MODULES.shared, 'Blue Comet');
   const later = backdated(ctx, ctx.clock.now() + HOUR_MS);
