@@ -116,8 +116,9 @@ export function startCommandLink(ctx: Context): CommandLink {
     whenIdle: deadlines.whenCleared,
     admit(request) {
       const deviceId = identify(request);
+      const tcp = request.socket;
       return socket => {
-        connections.replace(deviceId, socket, request.socket);
+        connections.replace(deviceId, socket, tcp);
         socket.on('message', (data: Buffer) =>
           logFailure(() => receive(deviceId, data.toString()))
         );
