@@ -5,6 +5,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import Database from 'better-sqlite3';
 import { pino } from 'pino';
 import { loadCampus, SAMPLE_CAMPUS_FILE } from '../../campus/campus';
 import { openDatabase } from '../../db/database';
@@ -16,9 +17,11 @@ const HOST = '127.0.0.1';
 
 export const sampleCampus = loadCampus(SAMPLE_CAMPUS_FILE);
 
-export async function startTestServer(overrides = {}) {
+/** `dump` is SQL for a database that an earlier release left behind. */
+export async function startTestServer({ dump, ...overrides } = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'kickstand-'));
   const databaseFile = join(folder, 'test.sqlite');
+  if (dump) new Database(databaseFile).exec(dump).close();
   const outbox = [];
   const send = async message => void outbox.push(message);
   const parts = {
