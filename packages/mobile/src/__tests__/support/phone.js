@@ -90,6 +90,12 @@ export async function openApp(
   return phone;
 }
 
+export async function openMe(vehicle, setup) {
+  const phone = await openApp(vehicle, setup);
+  await tap(/^Me, tab/);
+  return phone;
+}
+
 export async function tap(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await settle(() => fireEvent.press(control));
