@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { createStandInDevice } from '../../../../../dev/phone/standInDevice';
 import { App } from '../../../App';
 import { createRuntime } from '../../runtime';
+import { api } from '../../services/api/base';
 import { beginSession } from '../../services/session';
 import { TestMap } from './TestMap';
 import { settle, stopAfterTest, trackRequest } from './world';
@@ -17,6 +18,7 @@ const TimePicker = ({ label, time, onChange }) => (
 export function aPhone(server, setup) {
   const standIn = createStandInDevice({ clock: server.clock, ...setup });
   const { network } = standIn.device;
+  const stores = [];
   let view;
 
   const phone = {
@@ -36,7 +38,10 @@ export function aPhone(server, setup) {
 
     /** Starts the process with no screen, as the system does. */
     startHeadless: () =>
-      settle(() => (phone.runtime = createRuntime(phone.device, server.url))),
+      settle(() => {
+        phone.runtime = createRuntime(phone.device, server.url);
+        stores.push(phone.runtime.store);
+      }),
     async open() {
       if (!phone.runtime) await phone.startHeadless();
       view = render(<App runtime={phone.runtime} />);
@@ -65,7 +70,12 @@ export function aPhone(server, setup) {
     return answer;
   }
 
-  stopAfterTest(() => phone.runtime?.stop());
+  stopAfterTest(async () => {
+    phone.runtime?.stop();
+    // Each request that stopping aborts then starts a minute's cache timer.
+    await new Promise(setImmediate);
+    for (const store of stores) store.dispatch(api.util.resetApiState());
+  });
   return phone;
 }
 
