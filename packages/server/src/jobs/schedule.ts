@@ -2,6 +2,7 @@
 
 import { every, type Cancel } from '@kickstand/shared';
 import type { Context } from '../context';
+import { logFailure } from '../logFailure';
 import { HOUR_MS, MINUTE_MS } from '../time';
 import { alertOffline } from './alertOffline';
 import { clearExpired } from './clearExpired';
@@ -14,14 +15,11 @@ const JOBS = [
 ];
 
 export function startJobs(ctx: Context): Cancel {
-  const cancels = JOBS.map(({ run, intervalMs }) =>
-    every(ctx.clock, intervalMs, () => {
-      try {
-        run(ctx);
-      } catch (error) {
-        ctx.logger.error({ err: error, job: run.name }, 'job failed');
-      }
-    })
-  );
+  const cancels = JOBS.map(({ run, intervalMs }) => {
+    const logger = ctx.logger.child({ job: run.name });
+    return every(ctx.clock, intervalMs, () =>
+      logFailure(logger, 'job failed', () => run(ctx))
+    );
+  });
   return () => cancels.forEach(cancel => cancel());
 }

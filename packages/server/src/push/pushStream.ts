@@ -6,6 +6,7 @@ import type { WebSocket } from 'ws';
 import type { Context } from '../context';
 import { listPushTokens } from '../db/pushTokens';
 import { hashToken } from '../services/secrets';
+import { logFailure } from '../logFailure';
 import type { SocketEndpoint } from '../sockets';
 import { parseReply } from './parseReply';
 import { acknowledge, catchUp, dismiss, send, type Phone } from './phone';
@@ -15,16 +16,15 @@ const HELLO_DEADLINE_MS = 10_000;
 export function startPushStream(ctx: Context): SocketEndpoint {
   const { db, clock, events, logger } = ctx;
   const phonesByToken = new Map<string, Phone>();
+  const safely = (work: () => void) =>
+    logFailure(logger, 'push stream failed', work);
 
   function welcome(socket: WebSocket) {
     const phone: Phone = { socket, sentSeq: 0 };
     const cancelDeadline = clock.after(HELLO_DEADLINE_MS, () => {
       if (!phone.userId) dismiss(phone);
     });
-    socket.on(
-      'message',
-      logFailure((data: Buffer) => hear(phone, data))
-    );
+    socket.on('message', (data: Buffer) => safely(() => hear(phone, data)));
     socket.on('close', cancelDeadline);
   }
 
@@ -54,29 +54,20 @@ export function startPushStream(ctx: Context): SocketEndpoint {
     catchUp(ctx, phone);
   }
 
-  /** A database error in an event handler would end the process. */
-  function logFailure<Argument>(handler: (argument: Argument) => void) {
-    return (argument: Argument) => {
-      try {
-        handler(argument);
-      } catch (error) {
-        logger.error({ err: error }, 'push stream failed');
+  const onPushQueued = (userId: string) =>
+    safely(() => {
+      for (const { tokenHash } of listPushTokens(db, userId)) {
+        const phone = phonesByToken.get(tokenHash);
+        if (phone) catchUp(ctx, phone);
       }
-    };
-  }
+    });
 
-  const onPushQueued = logFailure((userId: string) => {
-    for (const { tokenHash } of listPushTokens(db, userId)) {
-      const phone = phonesByToken.get(tokenHash);
-      if (phone) catchUp(ctx, phone);
-    }
-  });
-
-  const onSessionsEnded = logFailure((userId: string) => {
-    for (const phone of phonesByToken.values()) {
-      if (phone.userId === userId) catchUp(ctx, phone);
-    }
-  });
+  const onSessionsEnded = (userId: string) =>
+    safely(() => {
+      for (const phone of phonesByToken.values()) {
+        if (phone.userId === userId) catchUp(ctx, phone);
+      }
+    });
 
   const stopHeartbeat = every(clock, PUSH_HEARTBEAT_MS, () => {
     for (const phone of phonesByToken.values()) {

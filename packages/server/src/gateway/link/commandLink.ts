@@ -13,6 +13,7 @@ import {
   listDevicesAwaitingSettings,
   readModuleSettings,
 } from '../../db/moduleSettings';
+import { logFailure } from '../../logFailure';
 import {
   applyAnswer,
   outcomeIfUndeliverable,
@@ -37,12 +38,14 @@ export function startCommandLink(ctx: Context): CommandLink {
   const identify = moduleIdentifier(db);
   const connections = createConnections();
   const deadlines = createDeadlines(clock);
+  const safely = (work: () => void) =>
+    logFailure(logger, 'command link failed', work);
   let stopped = false;
 
   function relay(deviceId: string, commandId: string) {
     if (stopped) return timeOutAll();
     deadlines.set(deviceId, () =>
-      logFailure(() => {
+      safely(() => {
         connections.recallUnread(deviceId);
         finishCommand(db, commandId, TIMED_OUT, clock.now());
         deadlines.clear(deviceId);
@@ -95,20 +98,11 @@ export function startCommandLink(ctx: Context): CommandLink {
     deadlines.clearAll();
   }
 
-  /** An error that left a timer or a socket's listener would end the process. */
-  function logFailure(work: () => void) {
-    try {
-      work();
-    } catch (error) {
-      logger.error({ err: error }, 'command link failed');
-    }
-  }
-
   timeOutAll();
   events.on('moduleSettingsChanged', bringUpToDate);
   // An operator's command changes settings from another process, with no event.
   const stopResending = every(clock, MINUTE_MS, () =>
-    logFailure(() => listDevicesAwaitingSettings(db).forEach(sendSettings))
+    safely(() => listDevicesAwaitingSettings(db).forEach(sendSettings))
   );
 
   return {
@@ -120,7 +114,7 @@ export function startCommandLink(ctx: Context): CommandLink {
       return socket => {
         connections.replace(deviceId, socket, tcp);
         socket.on('message', (data: Buffer) =>
-          logFailure(() => receive(deviceId, data.toString()))
+          safely(() => receive(deviceId, data.toString()))
         );
         bringUpToDate(deviceId);
       };
