@@ -1,7 +1,6 @@
 // The vehicle and the phone on a map, with the walk between them.
 
 import { haversineM, positionOf } from '@kickstand/shared';
-import Moped from 'lucide-react-native/icons/moped';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { AppText } from '../../components/AppText';
 import { ConnectionBanner } from '../../components/ConnectionBanner';
 import { MapPage } from '../../components/map/MapPage';
 import { markerAt } from '../../components/map/markerAt';
+import { vehicleMarker } from '../../components/map/vehicleMarker';
 import type { MapLine } from '../../device/mapView';
 import { useNow } from '../../hooks/useNow';
 import { formatAge, formatDistance } from '../../i18n/format';
@@ -50,12 +50,7 @@ export function FindScreen({ vehicle, route }: VehicleScreenProps<'Find'>) {
       color: 'accent',
       small: true,
     }),
-    ...markerAt(to, {
-      id: 'vehicle',
-      label: vehicle.nickname,
-      icon: Moped,
-      color: 'text',
-    }),
+    ...vehicleMarker(vehicle),
   ];
   const frame = [
     ...markers.map(({ position }) => position),

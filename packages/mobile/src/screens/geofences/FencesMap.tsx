@@ -1,10 +1,9 @@
 // All of a vehicle's fences on a small map.
 
-import { positionOf, type Geofence, type Vehicle } from '@kickstand/shared';
-import Moped from 'lucide-react-native/icons/moped';
+import type { Geofence, Vehicle } from '@kickstand/shared';
 import { StyleSheet, View } from 'react-native';
 import { CampusMap } from '../../components/map/CampusMap';
-import { markerAt } from '../../components/map/markerAt';
+import { vehicleMarker } from '../../components/map/vehicleMarker';
 import { radius, size } from '../../theme/theme';
 import { useColors } from '../../theme/useColors';
 import { circleOf, cornersOf } from './fenceShapes';
@@ -17,13 +16,7 @@ interface FencesMapProps {
 export function FencesMap({ vehicle, fences }: FencesMapProps) {
   const colors = useColors();
   const circles = fences.map(fence => circleOf(fence.id, fence, colors));
-  const markers = markerAt(positionOf(vehicle), {
-    id: 'vehicle',
-    label: vehicle.nickname,
-    icon: Moped,
-    color: 'text',
-    small: true,
-  });
+  const markers = vehicleMarker(vehicle, { small: true });
   const frame = [
     ...circles.flatMap(cornersOf),
     ...markers.map(({ position }) => position),

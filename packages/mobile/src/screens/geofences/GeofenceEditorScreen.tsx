@@ -1,7 +1,6 @@
 // Draws or changes one geofence, under a live circle on the map.
 
-import { ALERT_ON_CHOICES, positionOf, type LatLng } from '@kickstand/shared';
-import Moped from 'lucide-react-native/icons/moped';
+import { ALERT_ON_CHOICES, type LatLng } from '@kickstand/shared';
 import Move from 'lucide-react-native/icons/move';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Button } from '../../components/Button';
 import { ErrorBanner } from '../../components/ErrorBanner';
 import { MapPage } from '../../components/map/MapPage';
 import { markerAt } from '../../components/map/markerAt';
+import { vehicleMarker } from '../../components/map/vehicleMarker';
 import { Segmented } from '../../components/Segmented';
 import { TextField } from '../../components/TextField';
 import type { VehicleScreenProps } from '../../navigation/withVehicle';
@@ -57,13 +57,7 @@ export function GeofenceEditorScreen({
     frame: cornersOf(circle),
     circles: [{ ...circle, center: draggedTo ?? circle.center }],
     markers: [
-      ...markerAt(positionOf(vehicle), {
-        id: 'vehicle',
-        label: vehicle.nickname,
-        icon: Moped,
-        color: 'text',
-        small: true,
-      }),
+      ...vehicleMarker(vehicle, { small: true }),
       ...markerAt(circle.center, {
         id: 'centre',
         label: t('geofences.editor.pin'),
